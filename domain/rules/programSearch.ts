@@ -1,0 +1,78 @@
+import type { ProgramFilters, ProgramSort } from '../contracts/catalogue';
+import type { Equipment } from '../contracts/exercises';
+import type { ProgramSummary } from '../contracts/programs';
+import { mixFamilies, orderPrograms } from './programOrder';
+import { remember } from './remember';
+import { searchableTitle, titleMatcher } from './titleSearch';
+
+export type FilterName = keyof ProgramFilters;
+
+/** From what a member gives up most readily to what matters most. */
+const EASIEST_TO_DROP: readonly FilterName[] = [
+  'creatorId',
+  'maxMinutes',
+  'daysPerWeek',
+  'equipment',
+  'location',
+  'q',
+  'goal',
+  'level',
+];
+
+const titleOf = remember((program: ProgramSummary) => searchableTitle(program.title));
+const ordersOf = remember(
+  (_catalogue: readonly ProgramSummary[]): Partial<Record<ProgramSort, ProgramSummary[]>> => ({}),
+);
+
+export function canBeDoneWith(program: ProgramSummary, owned: readonly Equipment[]): boolean {
+  return program.equipment.every((needed) => owned.includes(needed));
+}
+
+function matcher(filters: ProgramFilters): (program: ProgramSummary) => boolean {
+  const { level, goal, location, creatorId, daysPerWeek, maxMinutes, equipment, q } = filters;
+  const matchesTitle = q ? titleMatcher(q) : undefined;
+  return (program) =>
+    (!level || program.level === level) &&
+    (!goal || program.goal === goal) &&
+    (!location || program.location === location) &&
+    (!creatorId || program.creatorId === creatorId) &&
+    (!daysPerWeek || program.daysPerWeek === daysPerWeek) &&
+    (!maxMinutes || program.minutes <= maxMinutes) &&
+    (!equipment || canBeDoneWith(program, equipment)) &&
+    (!matchesTitle || matchesTitle(titleOf(program)));
+}
+
+/**
+ * The programs that pass every filter, in order: the answer of `GET /programs` and of the app's
+ * own list. A catalogue is sorted once, so pass a new array when its programs change.
+ */
+export function searchPrograms<P extends ProgramSummary>(
+  catalogue: readonly P[],
+  filters: ProgramFilters,
+  sort: ProgramSort = 'recommended',
+): P[] {
+  const ordered = (ordersOf(catalogue)[sort] ??= orderPrograms(catalogue, sort)) as P[];
+  const matches = ordered.filter(matcher(filters));
+  return sort === 'recommended' ? mixFamilies(matches) : matches;
+}
+
+export function activeFilters(filters: ProgramFilters): FilterName[] {
+  return EASIEST_TO_DROP.filter((name) =>
+    Boolean(name === 'q' ? filters.q?.trim() : filters[name]),
+  );
+}
+
+export interface WayOut {
+  drop: FilterName;
+  count: number;
+}
+
+/** For a search that found nothing: each single filter whose removal finds something. */
+export function waysOut(catalogue: readonly ProgramSummary[], filters: ProgramFilters): WayOut[] {
+  return activeFilters(filters)
+    .map((drop) => ({
+      drop,
+      count: catalogue.filter(matcher({ ...filters, [drop]: undefined })).length,
+    }))
+    .filter(({ count }) => count > 0);
+}
