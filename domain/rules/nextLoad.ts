@@ -1,11 +1,6 @@
+import type { ExerciseRecord, Performance, PerformedSet } from '../contracts/history';
 import { MAX_DURATION_SEC, type WeightUnit } from '../contracts/measures';
 import { addLoad, type Lift, loadableIn, loadStep, scaleLoad } from './loadSteps';
-
-export interface SetValues {
-  weightKg?: number;
-  reps?: number;
-  durationSec?: number;
-}
 
 /** What the program asks for. With `repsMax`, `reps` is the bottom of a range. */
 export interface Target {
@@ -15,18 +10,11 @@ export interface Target {
   durationSec?: number;
 }
 
-export interface PastSession {
-  doneAt: string;
-  /** From an easy week, which says nothing about the next load. */
-  easy?: boolean;
-  sets: readonly SetValues[];
-}
-
 export interface LoadQuestion {
   target: Target;
   lift: Lift;
-  /** The member's latest sessions of this exercise, newest first. */
-  past: readonly PastSession[];
+  /** Absent the first time. */
+  record?: Pick<ExerciseRecord, 'recent' | 'lastDoneAt'>;
   /** Today is in an easy week. */
   easy?: boolean;
   unit: WeightUnit;
@@ -34,14 +22,15 @@ export interface LoadQuestion {
 }
 
 export interface Suggestion {
-  sets: SetValues[];
+  sets: PerformedSet[];
   why?: string;
 }
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 const HOLD_STEP_SEC = 5;
-/** Reps this far outside today's range come from a different kind of day: heavy against light. */
+/** Ranges that start this far apart belong to different kinds of day: heavy against light. */
 const OTHER_RANGE_REPS = 3;
+const MOST_RISE = 1.15;
 const BREAKS = [
   { weeks: 8, percent: 30 },
   { weeks: 4, percent: 20 },
@@ -49,7 +38,7 @@ const BREAKS = [
 ];
 
 /** The load of most sets (the harder of a tie), and the sets from the first of them on. */
-function workOf({ sets }: PastSession, lift: Lift): { weightKg?: number; sets: SetValues[] } {
+function workOf({ sets }: Performance, lift: Lift): { weightKg?: number; sets: PerformedSet[] } {
   const weights = sets.map((set) => set.weightKg);
   const uses = (weight?: number): number => weights.filter((other) => other === weight).length;
   const harder = lift.load === 'assisted' ? -1 : 1;
@@ -59,7 +48,11 @@ function workOf({ sets }: PastSession, lift: Lift): { weightKg?: number; sets: S
   return { weightKg, sets: sets.slice(weights.indexOf(weightKg)) };
 }
 
-function everySet({ sets }: Target, values: (index: number) => SetValues): SetValues[] {
+function inSameRange({ targetReps }: Performance, { reps }: Target): boolean {
+  return !targetReps || !reps || Math.abs(targetReps - reps) < OTHER_RANGE_REPS;
+}
+
+function everySet({ sets }: Target, values: (index: number) => PerformedSet): PerformedSet[] {
   return Array.from({ length: sets }, (_, index) => values(index));
 }
 
@@ -74,7 +67,7 @@ function firstTime({ target, lift }: LoadQuestion): Suggestion {
 }
 
 /** Holds grow, up to twice the program's time. Cardio and mobility keep the program's. */
-function nextHold(question: LoadQuestion, last: PastSession, asked: number): Suggestion {
+function nextHold(question: LoadQuestion, last: Performance, asked: number): Suggestion {
   const { target, lift, unit, easy } = question;
   const work = workOf(last, lift);
   const weightKg = work.weightKg && loadableIn(unit, lift, work.weightKg);
@@ -90,8 +83,8 @@ function nextHold(question: LoadQuestion, last: PastSession, asked: number): Sug
   };
 }
 
-function nextReps(question: LoadQuestion, last: PastSession, before?: PastSession): Suggestion {
-  const { target, lift, unit, past, now } = question;
+function nextReps(question: LoadQuestion, last: Performance, before?: Performance): Suggestion {
+  const { target, lift, unit, record, now } = question;
   const work = workOf(last, lift);
   const done = work.sets.map((set) => set.reps ?? 0);
   const kept = work.weightKg && loadableIn(unit, lift, work.weightKg);
@@ -111,7 +104,7 @@ function nextReps(question: LoadQuestion, last: PastSession, before?: PastSessio
     kept && scaleLoad(lift, kept, assisted ? 2 - share : share, unit);
   const easier = assisted ? 'more help' : 'lighter';
 
-  const weeksAway = (now - Date.parse((past[0] ?? last).doneAt)) / WEEK_MS;
+  const weeksAway = (now - Date.parse(record?.lastDoneAt ?? last.doneAt)) / WEEK_MS;
   const away = BREAKS.find(({ weeks }) => weeksAway >= weeks);
   if (away) {
     const how = kept ? `about ${away.percent} % ${easier}` : 'start low';
@@ -119,17 +112,19 @@ function nextReps(question: LoadQuestion, last: PastSession, before?: PastSessio
     return restart(scaled(1 - away.percent / 100), why);
   }
 
-  const [fewest, most] = [Math.min(...done), Math.max(...done)];
-  const fellShort = (session: PastSession): boolean => {
-    const earlier = workOf(session, lift);
-    return earlier.weightKg === work.weightKg && earlier.sets.some((s) => (s.reps ?? 0) < bottom);
+  const fewest = Math.min(...done);
+  if (kept && !inSameRange(last, target)) {
+    // Equal effort by the one-rep-max estimate: weight × (30 + reps) stays the same.
+    const share = Math.min(MOST_RISE, (30 + fewest) / (30 + bottom));
+    return restart(scaled(share), "Last time's weight, adjusted for today's rep range.");
+  }
+  const fellShort = (session: Performance): boolean => {
+    const { weightKg, sets } = workOf(session, lift);
+    const asked = session.targetReps ?? bottom;
+    return weightKg === work.weightKg && sets.some(({ reps = 0 }) => reps < asked);
   };
   if (kept && before && fellShort(last) && fellShort(before)) {
-    return restart(scaled(0.9), `Under ${bottom} reps twice running, so about 10 % ${easier}.`);
-  }
-  // Equal effort by the one-rep-max estimate: weight × (30 + reps) stays the same.
-  if (kept && most <= bottom - OTHER_RANGE_REPS) {
-    return restart(scaled((30 + most) / (30 + bottom)), `More reps than last time, so ${easier}.`);
+    return restart(scaled(0.9), `Under the rep range twice running, so about 10 % ${easier}.`);
   }
   if (question.easy) return restart(kept, 'An easy week: keep it comfortable.');
 
@@ -154,15 +149,11 @@ function nextReps(question: LoadQuestion, last: PastSession, before?: PastSessio
 
 /** Today's sets for one exercise, from what the member really lifted, with a few words on why. */
 export function nextLoad(question: LoadQuestion): Suggestion {
-  const { past, target } = question;
-  const [last, before] = past.filter((session) => !session.easy && session.sets.length > 0);
-  if (!last) {
-    const [onlyEasy] = past.filter((session) => session.sets.length > 0);
-    if (!onlyEasy) return firstTime(question);
-    const { weightKg } = workOf(onlyEasy, question.lift);
-    const sets = firstTime(question).sets.map((set) => ({ ...set, weightKg }));
-    return { sets, why: weightKg ? 'The weight of your easy week, as a start.' : undefined };
-  }
+  const { record, target } = question;
+  const recent = record?.recent ?? [];
+  const alike = recent.filter((performance) => inSameRange(performance, target));
+  const [last, before] = alike.length > 0 ? alike : recent;
+  if (!last) return firstTime(question);
   return target.durationSec
     ? nextHold(question, last, target.durationSec)
     : nextReps(question, last, before);
