@@ -1,1 +1,4 @@
-module.exports = {};
+module.exports = {
+  globalSetup: '<rootDir>/testing/globalSetup.ts',
+  globalTeardown: '<rootDir>/testing/globalTeardown.ts',
+};

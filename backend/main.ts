@@ -1,0 +1,17 @@
+import { config as loadDotEnv } from 'dotenv';
+import { readSettings } from './config/settings';
+import { startServer } from './server';
+
+async function main(): Promise<void> {
+  loadDotEnv({ quiet: true });
+  const { url, stop } = await startServer(readSettings(process.env));
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void stop().then(() => process.exit()));
+  }
+  console.log(`Listening on ${url}`);
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});

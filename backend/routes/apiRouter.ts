@@ -1,0 +1,59 @@
+import { type Request, type Response, Router } from 'express';
+import { databaseAnswers } from '../config/database';
+import { errorExit } from '../middleware/errorExit';
+import { bodyOf, queryOf, timeZoneOf } from '../middleware/requestInput';
+import { sendJson } from '../middleware/sendJson';
+import { unavailable } from '../utils/apiError';
+import { now } from '../utils/clock';
+import { parseInput } from '../utils/parseInput';
+import type { Route } from './routeTable';
+
+/** With the ping's own two seconds, a lost database is reported in under five. */
+const CHECK_DATABASE_AFTER_MS = 2500;
+
+async function answer(
+  { guard, endpoint, handler }: Route,
+  req: Request,
+  res: Response,
+): Promise<void> {
+  res.setHeader('Cache-Control', 'no-store');
+  res.statusCode = endpoint.status ?? (endpoint.response ? 200 : 204);
+  const caller = await guard.admit(req, res);
+  const response = await handler({
+    params: req.params,
+    query: endpoint.query && parseInput(endpoint.query, queryOf(req)),
+    body: endpoint.body && parseInput(endpoint.body, await bodyOf(req, res)),
+    get timeZone() {
+      return timeZoneOf(req);
+    },
+    now: now(),
+    req,
+    res,
+    ...caller,
+  });
+  if (res.headersSent) return;
+  if (endpoint.response) sendJson(req, res, response);
+  else res.end();
+}
+
+/** The driver waits long for a silent database. A slow request asks whether it is still there. */
+function failIfDatabaseIsAway(fail: (error: unknown) => void): NodeJS.Timeout {
+  return setInterval(async () => {
+    if (!(await databaseAnswers())) fail(unavailable());
+  }, CHECK_DATABASE_AFTER_MS);
+}
+
+export function apiRouter(routes: Route[]): Router {
+  const router = Router();
+  for (const route of routes) {
+    const verb = route.method.toLowerCase() as Lowercase<Route['method']>;
+    router[verb](route.path, (req, res, next) => {
+      const fail = (error: unknown): unknown => errorExit(error, req, res, next);
+      const check = failIfDatabaseIsAway(fail);
+      answer(route, req, res)
+        .catch(fail)
+        .finally(() => clearInterval(check));
+    });
+  }
+  return router;
+}

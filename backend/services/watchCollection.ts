@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Model, mongo } from 'mongoose';
+import { database } from '../config/database';
+import type { Row } from '../models/defineModel';
+import { log } from '../utils/log';
+import { onStop } from '../utils/shutdown';
+
+const REOPEN_AFTER_MS = 500;
+
+interface Watcher<Stored extends Row> {
+  /** Narrows the events on the database's side. */
+  match?: mongo.Document;
+  /** A row was written or deleted, by any process. Calls come one at a time, in commit order. */
+  onChange: (id: string, change: mongo.ChangeStreamDocument<Stored>) => unknown;
+  /** Changes may have been missed: drop or reload everything. */
+  onGap: () => unknown;
+}
+
+async function clusterTime(): Promise<mongo.Timestamp> {
+  const { operationTime } = await database().command({ ping: 1 });
+  if (!operationTime) throw new Error('MongoDB must run as a replica set; one node is enough');
+  return operationTime as mongo.Timestamp;
+}
+
+/**
+ * Reports every change made after this resolves, until the server stops, so watch first and load
+ * second. A lost stream or a listener that throws leads to a new stream and `onGap`.
+ */
+export async function watchCollection<Stored extends Row>(
+  model: Model<Stored>,
+  { match = {}, onChange, onGap }: Watcher<Stored>,
+): Promise<void> {
+  const collection = database().collection<Stored>(model.collection.name);
+  let stream: mongo.ChangeStream<Stored> | undefined;
+  let stopped = false;
+
+  async function follow(startAtOperationTime: mongo.Timestamp): Promise<void> {
+    if (stopped) return;
+    stream = collection.watch([{ $match: match }], { startAtOperationTime });
+    for await (const change of stream) {
+      if ('documentKey' in change) await onChange(String(change.documentKey._id), change);
+    }
+  }
+
+  async function followAfterGap(): Promise<void> {
+    const start = await clusterTime();
+    await onGap();
+    await follow(start);
+  }
+
+  function report(err: unknown): void {
+    if (!stopped) log.warn({ err, collection: collection.collectionName }, 'Change stream lost');
+  }
+
+  async function keepFollowing(start: mongo.Timestamp): Promise<void> {
+    await follow(start).catch(report);
+    while (!stopped) {
+      await sleep(REOPEN_AFTER_MS);
+      if (!stopped) await followAfterGap().catch(report);
+    }
+  }
+
+  void keepFollowing(await clusterTime());
+  onStop(() => {
+    stopped = true;
+    // Not awaited: with the database away, closing would wait for it.
+    stream?.close().catch(report);
+  });
+}
