@@ -51,12 +51,18 @@ export const ProgramQuery = ProgramFilters.extend({
 });
 export type ProgramQuery = z.infer<typeof ProgramQuery>;
 
-export const Catalogue = z.object({ programs: z.array(ProgramSummary) });
+export const Catalogue = z.object({
+  version: z.string(),
+  /** Left out when the caller has this version already. */
+  programs: z.array(ProgramSummary).optional(),
+});
 export type Catalogue = z.infer<typeof Catalogue>;
 
 export const catalogueApi = {
   'GET /catalogue': {
     summary: 'Every published program in brief, with an ETag, to keep and filter offline',
+    // A phone's HTTP cache may drop a large answer, so the app names the version that it kept.
+    query: z.object({ have: z.string().max(100).optional() }),
     response: Catalogue,
   },
   'GET /programs': {

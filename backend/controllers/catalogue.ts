@@ -1,0 +1,30 @@
+import type { catalogueApi } from '@gym/domain/contracts/catalogue';
+import type { Program } from '@gym/domain/contracts/programs';
+import type { Handler } from '../middleware/handler';
+import { ProgramDay } from '../models/ProgramDay';
+import { findPage } from '../models/resources';
+import { findProgram } from '../services/catalogue';
+import { catalogueSince, programPage } from '../services/catalogueAnswers';
+import { found, notFound } from '../utils/apiError';
+import { prepareJson } from '../utils/preparedJson';
+
+type Api = typeof catalogueApi;
+
+async function visibleProgram(id: string, userId: string): Promise<Program> {
+  const program = found(await findProgram(id), 'Program');
+  if (program.published || program.creatorId === userId) return program;
+  throw notFound('Program');
+}
+
+export const showCatalogue: Handler<Api, 'GET /catalogue'> = ({ query }) =>
+  catalogueSince(query.have);
+
+export const listPrograms: Handler<Api, 'GET /programs'> = ({ query }) => programPage(query);
+
+export const showProgram: Handler<Api, 'GET /programs/:id'> = ({ params, user }) =>
+  visibleProgram(params.id, user.id);
+
+export const listDays: Handler<Api, 'GET /programs/:id/days'> = async ({ params, query, user }) => {
+  const { id: programId } = await visibleProgram(params.id, user.id);
+  return prepareJson(await findPage(ProgramDay, { programId }, { week: 1, day: 1 }, query));
+};
