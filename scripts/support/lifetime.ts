@@ -1,33 +1,40 @@
 type Stop = () => unknown;
 
+/** Names something that must be stopped. Things are stopped last first. */
+export type StopLater = (stop: Stop) => void;
+
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const STOP_TIMEOUT_MS = 20_000;
 
-/**
- * Runs `start`, which names what must be stopped as it goes. Ctrl-C, a signal or a failure
- * stops those things, last first, and ends the process.
- */
-export async function runUntilStopped(
-  start: (stopLater: (stop: Stop) => void) => Promise<void>,
-): Promise<void> {
+/** Stops what `work` started when it ends, fails, or is interrupted by Ctrl-C or a signal. */
+export async function withCleanUp(work: (stopLater: StopLater) => Promise<void>): Promise<void> {
   const stops: Stop[] = [];
   const stopInTurn = async (): Promise<void> => {
-    setTimeout(() => process.exit(1), STOP_TIMEOUT_MS).unref();
     for (let stop = stops.pop(); stop; stop = stops.pop()) {
       await Promise.resolve().then(stop).catch(console.error);
     }
   };
-  // Ctrl-C comes twice, from the terminal and from npm.
+  // Ctrl-C can come twice, from the terminal and from npm.
   let stopping: Promise<void> | undefined;
   const stopAll = (): Promise<void> => (stopping ??= stopInTurn());
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => stopAll().then(() => process.exit(0)));
-  }
+  const interrupt = (): void => {
+    setTimeout(() => process.exit(1), STOP_TIMEOUT_MS);
+    void stopAll().then(() => process.exit());
+  };
 
+  for (const signal of SIGNALS) process.on(signal, interrupt);
   try {
-    await start((stop) => stops.push(stop));
-  } catch (error) {
-    if (stopping) return;
+    await work((stop) => stops.push(stop));
+  } finally {
     await stopAll();
-    throw error;
+    for (const signal of SIGNALS) process.off(signal, interrupt);
   }
+}
+
+/** Keeps what `start` started running until Ctrl-C or a signal. */
+export function runUntilStopped(start: (stopLater: StopLater) => Promise<unknown>): Promise<void> {
+  return withCleanUp(async (stopLater) => {
+    await start(stopLater);
+    await new Promise(() => {});
+  });
 }

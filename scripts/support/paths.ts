@@ -5,4 +5,3 @@ export const FRONTEND = join(ROOT, 'frontend');
 export const WEB_BUILD = join(FRONTEND, 'dist');
 export const MEDIA = join(ROOT, 'content/media');
 export const DATA = join(ROOT, '.data');
-export const CACHE = join(ROOT, '.cache');

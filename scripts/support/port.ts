@@ -3,8 +3,8 @@ import { tryPort } from '@gym/backend/scripts/ports';
 const DEFAULT_PORT = 4000;
 
 /** `PORT`, checked before any long work so that a taken one is known at once. */
-export async function usablePort(host: string, wanted = process.env.PORT): Promise<string> {
-  const port = wanted || DEFAULT_PORT;
+export async function usablePort(host: string): Promise<string> {
+  const port = process.env.PORT || DEFAULT_PORT;
   try {
     return String(await tryPort(Number(port), host));
   } catch (error) {
