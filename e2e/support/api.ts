@@ -1,4 +1,5 @@
-import type { Role, User } from '@gym/domain/contracts/account';
+import type { User } from '@gym/domain/contracts/account';
+import type { StandInAccount } from '@gym/domain/contracts/standIn';
 
 /** Calls the API at paths such as `/programs`. All but `send` give the body, or throw on a refusal. */
 export class Client {
@@ -52,7 +53,7 @@ export class Account extends Client {
 
 /** A signed-out client with the stand-in's own routes. */
 export class StandInApi extends Client {
-  async account(options: { role?: Role; linked?: boolean } = {}): Promise<Account> {
+  async account(options: Partial<StandInAccount> = {}): Promise<Account> {
     const made = await this.post<{ token: string; user: User }>('/stand-in/accounts', options);
     return new Account(this.serverUrl, made.token, made.user);
   }

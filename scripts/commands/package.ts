@@ -12,7 +12,8 @@ const MANIFEST = {
   version,
   private: true,
   engines,
-  scripts: { serve: 'node serve.js', operator: 'node lib/operator.js' },
+  // Without exec, a stop signal would end at npm's shell.
+  scripts: { serve: 'exec node serve.js', operator: 'node lib/operator.js' },
 };
 
 const LAUNCHER = `const { join } = require('node:path');

@@ -6,6 +6,11 @@ export type StopLater = (stop: Stop) => void;
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const STOP_TIMEOUT_MS = 20_000;
 
+const parentAtStart = process.ppid;
+
+/** npm hands a signal to its shell, and Debian's shell dies without handing it on to us. */
+const npmHasGone = (): boolean => 'npm_command' in process.env && process.ppid !== parentAtStart;
+
 /** Stops what `work` started when it ends, fails, or is interrupted by Ctrl-C or a signal. */
 export async function withCleanUp(work: (stopLater: StopLater) => Promise<void>): Promise<void> {
   const stops: Stop[] = [];
@@ -23,9 +28,11 @@ export async function withCleanUp(work: (stopLater: StopLater) => Promise<void>)
   };
 
   for (const signal of SIGNALS) process.on(signal, interrupt);
+  const parentWatch = setInterval(() => npmHasGone() && interrupt(), 200);
   try {
     await work((stop) => stops.push(stop));
   } finally {
+    clearInterval(parentWatch);
     await stopAll();
     for (const signal of SIGNALS) process.off(signal, interrupt);
   }
