@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFollowedProgramsOffline } from '@/hooks/useFollowedProgramsOffline';
+import { useOutboxDelivery } from '@/hooks/useOutboxDelivery';
+import { useAccountRefresh } from '@/queries/account';
+
+/** The signed-in screens, and the work that goes on behind all of them. */
+export function SignedInStack(): ReactNode {
+  useAccountRefresh();
+  useOutboxDelivery();
+  useFollowedProgramsOffline();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,10 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Hands a text file to the member: the share sheet on a phone, a download in a browser. */
+export async function saveFile(name: string, mimeType: string, contents: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(contents);
+  await shareAsync(file.uri, { mimeType });
+}
