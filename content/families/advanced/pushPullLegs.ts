@@ -1,0 +1,81 @@
+import { day, type Family, lift } from '../../programs/notation';
+
+export const pushPullLegs: Family = {
+  id: 'push-pull-legs',
+  team: 'team-physique',
+  added: '2027-01-04',
+  level: 'advanced',
+  goal: 'gain_muscle',
+  location: 'gym',
+  about:
+    'For lifters with years of training who recover well and like being in the gym. Pushing, pulling and leg work each get sessions of their own.',
+  progression: 'double',
+  warmUpOn: 'bike',
+  next: { programId: 'push-pull-legs', why: 'for another round' },
+  editions: [
+    {
+      id: 'push-pull-legs',
+      title: 'Push/Pull/Legs Twice',
+      intro:
+        'The first half of the week is heavier, and the second uses more dumbbells and machines.',
+      weeks: 12,
+      cover: 'pull-up',
+      week: {
+        mon: day(
+          'Heavy push',
+          lift('bench-press', 3, [5, 8]),
+          lift('overhead-press', 3, [5, 8]),
+          lift('incline-dumbbell-press', 3, [8, 12]),
+          lift('lateral-raise', 3, [12, 20]),
+          lift('triceps-pushdown', 3, [10, 15]),
+          lift('overhead-triceps-extension', 3, [10, 15]),
+        ),
+        tue: day(
+          'Heavy pull',
+          lift('barbell-row', 3, [5, 8]),
+          lift('pull-up', 3, [6, 12]),
+          lift('seated-cable-row', 3, [8, 12]),
+          lift('face-pull', 3, [12, 20]),
+          lift('dumbbell-curl', 3, [10, 15]),
+          lift('hammer-curl', 3, [10, 15]),
+        ),
+        wed: day(
+          'Heavy legs',
+          lift('back-squat', 3, [5, 8]),
+          lift('romanian-deadlift', 3, [5, 8]),
+          lift('leg-press', 3, [8, 12]),
+          lift('seated-leg-curl', 3, [10, 15]),
+          lift('machine-calf-raise', 3, [12, 20]),
+          lift('hanging-knee-raise', 3, [8, 15]),
+        ),
+        thu: day(
+          'Volume push',
+          lift('incline-dumbbell-press', 3, [8, 12]),
+          lift('machine-chest-press', 3, [8, 12]),
+          lift('cable-fly', 3, [10, 15]),
+          lift('lateral-raise', 3, [12, 20]),
+          lift('lying-triceps-extension', 3, [10, 15]),
+          lift('triceps-pushdown', 3, [10, 15]),
+        ),
+        fri: day(
+          'Volume pull',
+          lift('lat-pulldown', 3, [8, 12]),
+          lift('chest-supported-row', 3, [8, 12]),
+          lift('straight-arm-pulldown', 3, [10, 15]),
+          lift('rear-delt-fly', 3, [12, 20]),
+          lift('cable-curl', 3, [10, 15]),
+          lift('hammer-curl', 3, [10, 15]),
+        ),
+        sat: day(
+          'Volume legs',
+          lift('hack-squat', 3, [8, 12]),
+          lift('hip-thrust', 3, [5, 8]),
+          lift('dumbbell-bulgarian-split-squat', 3, [8, 12]),
+          lift('lying-leg-curl', 3, [10, 15]),
+          lift('leg-extension', 3, [10, 15]),
+          lift('cable-crunch', 3, [10, 15]),
+        ),
+      },
+    },
+  ],
+};
