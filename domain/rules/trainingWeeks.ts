@@ -6,7 +6,7 @@ import type {
   TrainingWeeks,
 } from '../contracts/history';
 import type { NewSessionLog } from '../contracts/sessionLogs';
-import { addDays, dateIn, WEEKDAYS, weekStartOf } from './calendar';
+import { addDays, dateIn, momentIn, WEEKDAYS, weekStartOf } from './calendar';
 import { volumeKg } from './records';
 
 export const WEEKS_SHOWN = 12;
@@ -21,7 +21,22 @@ export function logMinutes({ startedAt, doneAt }: Pick<TimedLog, 'startedAt' | '
   return Math.max(1, Math.round((Date.parse(doneAt) - Date.parse(startedAt)) / 60_000));
 }
 
-function sum(parts: readonly Totals[]): Totals {
+/** What one log adds to its day. */
+export interface SessionFigures extends Omit<Totals, 'sessions'> {
+  logId: string;
+  doneAt: Date;
+}
+
+export function figuresOf(log: TimedLog): SessionFigures {
+  return {
+    logId: log.id,
+    doneAt: new Date(log.doneAt),
+    volumeKg: volumeKg(log.entries),
+    minutes: logMinutes(log),
+  };
+}
+
+export function sumTotals(parts: readonly Totals[]): Totals {
   return parts.reduce(
     (total, part) => ({
       sessions: total.sessions + part.sessions,
@@ -41,7 +56,7 @@ function weekOf(weekStart: string, trained: ReadonlyMap<string, TrainingDay>): T
     const date = addDays(weekStart, weekday);
     return trained.get(date) ?? { ...NOTHING, date, logIds: [] };
   });
-  return { ...sum(days), weekStart, days };
+  return { ...sumTotals(days), weekStart, days };
 }
 
 function streakAfter(streak: number, weeks: readonly Totals[]): number {
@@ -63,10 +78,41 @@ export function summariseWeeks(
   const thisWeekCounts = (all.at(-1)?.sessions ?? 0) > 0;
   return {
     weeks: all.slice(-WEEKS_SHOWN),
-    earlier: { ...sum([earlier, ...dropped]), streak: streakAfter(earlier.streak, dropped) },
-    totals: sum([earlier, ...all]),
+    earlier: { ...sumTotals([earlier, ...dropped]), streak: streakAfter(earlier.streak, dropped) },
+    totals: sumTotals([earlier, ...all]),
     streak: streakAfter(earlier.streak, thisWeekCounts ? all : all.slice(0, -1)),
   };
+}
+
+/** Weeks in a row with a session, counted back from the week before `from`. */
+export function streakBefore(from: string, zone: string, newestFirst: readonly Date[]): number {
+  let streak = 0;
+  let countedFrom = momentIn(zone, from);
+  for (const doneAt of newestFirst) {
+    if (doneAt >= countedFrom) continue;
+    countedFrom = momentIn(zone, addDays(from, -7 * (streak + 1)));
+    if (doneAt < countedFrom) break;
+    streak += 1;
+  }
+  return streak;
+}
+
+/** Adds each session to its local day, unless some day counts it already. */
+export function daysWithSessions(
+  known: readonly TrainingDay[],
+  sessions: readonly SessionFigures[],
+  zone: string,
+): TrainingDay[] {
+  const days = new Map(known.map((day) => [day.date, day]));
+  const counted = new Set(known.flatMap((day) => day.logIds));
+  for (const { logId, doneAt, ...figures } of sessions) {
+    if (counted.has(logId)) continue;
+    const date = dateIn(zone, doneAt);
+    const day = days.get(date) ?? { ...NOTHING, logIds: [] };
+    const totals = sumTotals([day, { ...figures, sessions: 1 }]);
+    days.set(date, { ...totals, date, logIds: [...day.logIds, logId] });
+  }
+  return [...days.values()];
 }
 
 /** Brings a cached answer up to today, and adds the logs that it does not count yet. */
@@ -75,14 +121,8 @@ export function weeksWithLogs(
   logs: readonly TimedLog[],
   { zone, today }: { zone: string; today: string },
 ): TrainingWeeks {
-  const days = new Map(known.weeks.flatMap((week) => week.days).map((day) => [day.date, day]));
-  const counted = new Set([...days.values()].flatMap((day) => day.logIds));
-  for (const log of logs.filter(({ id }) => !counted.has(id))) {
-    const date = dateIn(zone, log.doneAt);
-    const day = days.get(date) ?? { ...NOTHING, logIds: [] };
-    const added = { sessions: 1, volumeKg: volumeKg(log.entries), minutes: logMinutes(log) };
-    days.set(date, { ...sum([day, added]), date, logIds: [...day.logIds, log.id] });
-  }
+  const knownDays = known.weeks.flatMap((week) => week.days);
+  const days = daysWithSessions(knownDays, logs.map(figuresOf), zone);
   const from = known.weeks[0]?.weekStart ?? firstWeekShown(today);
-  return summariseWeeks(known.earlier, [...days.values()], { from, today });
+  return summariseWeeks(known.earlier, days, { from, today });
 }
