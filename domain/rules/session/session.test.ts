@@ -99,6 +99,13 @@ test('a session over midnight is one log, and a forgotten one ends at its last s
   expect([minutes(START + 35 * 60_000), minutes(START + 86_400_000)]).toEqual([35, 10]);
 });
 
+test('a session taken up again the next day does not count the night', () => {
+  const nextDay = START + 86_400_000;
+  const session = logNext(logNext(sessionOf(bench), START + 300 * SECOND), nextDay);
+  const { startedAt, doneAt } = logOf(session, nextDay + 60 * SECOND);
+  expect(Date.parse(doneAt) - Date.parse(startedAt)).toBe(360 * SECOND);
+});
+
 test('a log never grows past the 300 entries that the server takes', () => {
   const start = sessionOf(...Array(7).fill({ ...pushUp, sets: 50 }));
   const all = start.exercises.reduce(
