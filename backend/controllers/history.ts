@@ -1,6 +1,6 @@
 import type { historyApi } from '@gym/domain/contracts/history';
 import { dateIn } from '@gym/domain/rules/calendar';
-import { exercisesIn } from '@gym/domain/rules/records';
+import { seriesWithLogs } from '@gym/domain/rules/records';
 import type { Handler } from '../middleware/handler';
 import { ExerciseRecord } from '../models/ExerciseRecord';
 import { slicePage } from '../models/resources';
@@ -24,12 +24,7 @@ export const showSeries: Handler<Api, 'GET /exercise-series'> = async ({ user, q
     .sort({ doneAt: -1 })
     .limit(query.limit)
     .lean();
-  const logged = rows.reverse().map(toLog).flatMap(exercisesIn);
-  return {
-    performances: logged
-      .filter(({ key }) => key === query.key)
-      .map(({ performance }) => performance),
-  };
+  return { performances: seriesWithLogs([], rows.map(toLog), query.key) };
 };
 
 export const showTrainingWeeks: Handler<Api, 'GET /training-weeks'> = ({ user, timeZone, now }) =>

@@ -86,7 +86,7 @@ function lead(kind: RecordKind, assisted: boolean, a: Mark, b: Mark): number {
   return kind === 'weight' && assisted ? -thousandths : thousandths;
 }
 
-export function oldestFirst(a: Pick<Mark, 'logId' | 'doneAt'>, b: typeof a): number {
+function oldestFirst(a: Pick<Mark, 'logId' | 'doneAt'>, b: typeof a): number {
   return Date.parse(a.doneAt) - Date.parse(b.doneAt) || a.logId.localeCompare(b.logId);
 }
 
@@ -162,4 +162,17 @@ export function recordsBeaten(records: readonly ExerciseRecord[], log: CountedLo
         : [];
     });
   });
+}
+
+/** One exercise's performances with these logs counted once each, oldest first. */
+export function seriesWithLogs(
+  known: readonly Performance[],
+  logs: readonly CountedLog[],
+  key: string,
+): Performance[] {
+  const added = logs
+    .filter(({ id }) => !known.some(({ logId }) => logId === id))
+    .flatMap(exercisesIn)
+    .filter((exercise) => exercise.key === key);
+  return [...known, ...added.map(({ performance }) => performance)].sort(oldestFirst);
 }
