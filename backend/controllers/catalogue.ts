@@ -1,6 +1,7 @@
 import type { catalogueApi } from '@gym/domain/contracts/catalogue';
 import type { Program } from '@gym/domain/contracts/programs';
 import type { Handler } from '../middleware/handler';
+import { Enrolment } from '../models/Enrolment';
 import { ProgramDay } from '../models/ProgramDay';
 import { findPage } from '../models/resources';
 import { findProgram } from '../services/catalogue';
@@ -10,9 +11,11 @@ import { prepareJson } from '../utils/preparedJson';
 
 type Api = typeof catalogueApi;
 
+/** An unpublished program stays open to its creator and to whoever has followed it. */
 async function visibleProgram(id: string, userId: string): Promise<Program> {
   const program = found(await findProgram(id), 'Program');
   if (program.published || program.creatorId === userId) return program;
+  if (await Enrolment.exists({ userId, programId: id })) return program;
   throw notFound('Program');
 }
 
