@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { connectDatabase, disconnectDatabase } from './config/database';
@@ -12,13 +12,12 @@ import { seedDemoNews } from './services/demoNews';
 import { prepareDatabase } from './services/preparation';
 import { watchSignIns } from './services/signIns';
 import { attachSockets } from './sockets';
+import { httpServerFor } from './utils/httpServerFor';
 import { log } from './utils/log';
 import { onStop, runCleanUps } from './utils/shutdown';
 
 const DEMO_STEPS = [seedDemoClub, seedDemoClubLife, seedDemoNews, seedDemoLive];
 const GRACE_MS = 10_000;
-/** Longer than a proxy's usual minute, so that it never reuses a connection as we close it. */
-const KEEP_ALIVE_MS = 65_000;
 
 export interface RunningServer {
   /** The origin, without `/api`. */
@@ -36,7 +35,7 @@ async function drain(server: Server): Promise<void> {
 }
 
 async function listen(settings: Settings): Promise<string> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(settings));
+  const server = httpServerFor(createApp(settings));
   const closeSockets = await attachSockets(server);
   onStop(() => Promise.all([drain(server), closeSockets()]));
   await once(server.listen(settings.port, settings.host), 'listening');

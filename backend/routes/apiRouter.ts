@@ -11,6 +11,20 @@ import type { Route } from './routeTable';
 /** With the ping's own two seconds, a lost database is reported in under five. */
 const CHECK_DATABASE_AFTER_MS = 2500;
 
+/** A class, because an object literal with a getter is slow to make for every request. */
+class Exchange {
+  readonly now = now();
+
+  constructor(
+    readonly req: Request,
+    readonly res: Response,
+  ) {}
+
+  get timeZone(): string {
+    return timeZoneOf(this.req);
+  }
+}
+
 async function answer(
   { guard, endpoint, handler }: Route,
   req: Request,
@@ -19,18 +33,12 @@ async function answer(
   res.setHeader('Cache-Control', 'no-store');
   res.statusCode = endpoint.status ?? (endpoint.response ? 200 : 204);
   const caller = await guard.admit(req, res);
-  const response = await handler({
+  const input = {
     params: req.params,
     query: endpoint.query && parseInput(endpoint.query, queryOf(req)),
     body: endpoint.body && parseInput(endpoint.body, await bodyOf(req, res)),
-    get timeZone() {
-      return timeZoneOf(req);
-    },
-    now: now(),
-    req,
-    res,
-    ...caller,
-  });
+  };
+  const response = await handler(Object.assign(new Exchange(req, res), input, caller));
   if (res.headersSent) return;
   if (endpoint.response) sendJson(req, res, response);
   else res.end();
