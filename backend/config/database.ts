@@ -1,4 +1,5 @@
 import os from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type mongo } from 'mongoose';
 
 const PING_TIMEOUT_MS = 2000;
@@ -34,16 +35,20 @@ export async function buildIndexes(): Promise<void> {
   );
 }
 
-let ping: Promise<boolean> | undefined;
+let verdict: Promise<boolean> | undefined;
 
-/** Whether the primary answers within two seconds. Callers who ask meanwhile share one ping. */
-export function databaseAnswers(): Promise<boolean> {
-  ping ??= database()
-    .command({ ping: 1 }, { timeoutMS: PING_TIMEOUT_MS })
+async function ping(): Promise<boolean> {
+  const answered = database()
+    .command({ ping: 1 })
     .then(
       () => true,
       () => false,
-    )
-    .finally(() => (ping = undefined));
-  return ping;
+    );
+  // The driver's own timeoutMS does not cut a command short while the server is silent.
+  return Promise.race([answered, sleep(PING_TIMEOUT_MS, false, { ref: false })]);
+}
+
+/** Whether the primary answers within two seconds. Callers who ask meanwhile share one ping. */
+export function databaseAnswers(): Promise<boolean> {
+  return (verdict ??= ping().finally(() => (verdict = undefined)));
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Model, mongo } from 'mongoose';
+import { type Model, mongo } from 'mongoose';
 import { database } from '../config/database';
 import type { Row } from '../models/defineModel';
 import { log } from '../utils/log';
@@ -16,10 +16,17 @@ interface Watcher<Stored extends Row> {
   onGap: () => unknown;
 }
 
-async function clusterTime(): Promise<mongo.Timestamp> {
-  const { operationTime } = await database().command({ ping: 1 });
+/** Just after the last committed write: a read from now on sees everything before it. */
+async function nextOperationTime(collection: string): Promise<mongo.Timestamp> {
+  const read = {
+    find: collection,
+    limit: 1,
+    singleBatch: true,
+    readConcern: { level: 'majority' },
+  };
+  const { operationTime } = await database().command(read);
   if (!operationTime) throw new Error('MongoDB must run as a replica set; one node is enough');
-  return operationTime as mongo.Timestamp;
+  return new mongo.Timestamp({ t: operationTime.t, i: operationTime.i + 1 });
 }
 
 /**
@@ -43,13 +50,13 @@ export async function watchCollection<Stored extends Row>(
   }
 
   async function followAfterGap(): Promise<void> {
-    const start = await clusterTime();
+    const start = await nextOperationTime(collection.collectionName);
     await onGap();
     await follow(start);
   }
 
-  function report(err: unknown): void {
-    if (!stopped) log.warn({ err, collection: collection.collectionName }, 'Change stream lost');
+  function report(error: unknown): void {
+    if (!stopped) log.warn({ cause: String(error) }, `Lost track of ${collection.collectionName}`);
   }
 
   async function keepFollowing(start: mongo.Timestamp): Promise<void> {
@@ -60,7 +67,7 @@ export async function watchCollection<Stored extends Row>(
     }
   }
 
-  void keepFollowing(await clusterTime());
+  void keepFollowing(await nextOperationTime(collection.collectionName));
   onStop(() => {
     stopped = true;
     // Not awaited: with the database away, closing would wait for it.
