@@ -21,7 +21,7 @@ export interface Call<Endpoint, Route> {
   readonly timeZone: string;
   now: Date;
   req: Request;
-  /** Preset to the contract's status. Change that, add headers, or send the whole answer. */
+  /** Preset to the contract's status. Change that, add headers, or send and await a stream. */
   res: Response;
 }
 
