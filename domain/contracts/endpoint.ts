@@ -4,6 +4,8 @@ export interface Endpoint {
   summary: string;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Takes a multipart form with one `file` in place of a JSON body. */
+  upload?: boolean;
   /** Absent when the answer has no JSON body. */
   response?: z.ZodType;
   /** The usual success status: 200 with a response and 204 without, unless given. */
