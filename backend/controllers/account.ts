@@ -11,7 +11,10 @@ type Api = typeof accountApi;
 export const showAccount: Handler<Api, 'GET /me'> = ({ user }) => rereadAccount(user.id);
 
 export const editProfile: Handler<Api, 'PATCH /me'> = ({ user, body }) =>
-  updateAccount(user.id, body);
+  updateAccount(
+    user.id,
+    body.notifyNews && !user.notifyNews ? { ...body, newsSince: new Date() } : body,
+  );
 
 export const changePassword: Handler<Api, 'PUT /me/password'> = async ({
   user,

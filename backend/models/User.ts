@@ -7,6 +7,8 @@ export interface UserRow extends Row, Omit<Account, 'id' | 'hasPassword' | 'crea
   passwordHash: string | null;
   /** Raised by `lockMember`; its value means nothing. */
   lockCount: number;
+  /** When news notifications were last turned on. Earlier news is never pushed. */
+  newsSince: Date | null;
   createdAt: Date;
 }
 
@@ -26,6 +28,7 @@ export const User = defineModel<UserRow>(
     canPostNetworkNews: { type: Boolean, default: false },
     passwordHash: nullable(String),
     lockCount: { type: Number, default: 0 },
+    newsSince: nullable(Date),
     createdAt: required(Date),
   },
   [
@@ -34,6 +37,6 @@ export const User = defineModel<UserRow>(
   ],
 );
 
-export function toAccount({ passwordHash, lockCount, ...row }: UserRow): Account {
+export function toAccount({ passwordHash, lockCount, newsSince, ...row }: UserRow): Account {
   return { ...toResource(row), hasPassword: passwordHash !== null };
 }

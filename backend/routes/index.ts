@@ -6,10 +6,12 @@ import { healthRoutes } from './health';
 import { liveRoutes } from './live';
 import { newsRoutes } from './news';
 import { privacyRoutes } from './privacy';
+import { pushRoutes } from './push';
 import type { Route } from './routeTable';
 import { standInRoutes } from './standIn';
 import { studioRoutes } from './studio';
 import { trainingRoutes } from './training';
+import { uploadRoutes } from './uploads';
 
 /** Every route under `/api`. They are tried in order, so the busiest come first. */
 export function routesFor(mode: Mode): Route[] {
@@ -20,6 +22,8 @@ export function routesFor(mode: Mode): Route[] {
     ...accountRoutes,
     ...clubRoutes,
     ...newsRoutes,
+    ...pushRoutes,
+    ...uploadRoutes,
     ...studioRoutes,
     ...liveRoutes,
     ...privacyRoutes,

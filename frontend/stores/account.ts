@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { identifyCalls } from '@/services/api';
 import { clearOfflineCache } from '@/services/offlineCache';
 import { readSignIn, replaceSignIn, saveSignIn, type SignIn } from '@/services/savedSignIn';
-import { toastError } from './toasts';
+import { clearToasts, toastError } from './toasts';
 
 interface AccountState {
   restored: boolean;
@@ -40,6 +40,7 @@ export async function endSignIn(ended: 'signedOut' | 'expired'): Promise<void> {
   const { signIn } = useAccount.getState();
   if (!signIn) return;
   useAccount.setState({ signIn: undefined, ended });
+  clearToasts();
   await replaceSignIn(signIn.token, undefined);
   if (ended === 'signedOut') await clearOfflineCache();
 }

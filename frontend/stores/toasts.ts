@@ -7,10 +7,17 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ current?: Toast }>(() => ({}));
+export const useToast = create<{ current?: Toast; queued: Toast[] }>(() => ({ queued: [] }));
 
 export function toast(current: Toast): void {
   useToast.setState({ current });
+}
+
+/** For a message that must be seen: it waits its turn instead of replacing the one on screen. */
+export function queueToast(next: Toast): void {
+  useToast.setState(({ current, queued }) =>
+    current ? { queued: [...queued, next] } : { current: next },
+  );
 }
 
 export function toastError(error: unknown): void {
@@ -18,5 +25,9 @@ export function toastError(error: unknown): void {
 }
 
 export function dismissToast(): void {
-  useToast.setState({ current: undefined });
+  useToast.setState(({ queued: [current, ...queued] }) => ({ current, queued }));
+}
+
+export function clearToasts(): void {
+  useToast.setState({ current: undefined, queued: [] });
 }

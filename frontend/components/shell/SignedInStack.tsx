@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFollowedProgramsOffline } from '@/hooks/useFollowedProgramsOffline';
 import { useOutboxDelivery } from '@/hooks/useOutboxDelivery';
+import { usePushes } from '@/hooks/usePushes';
 import { useAccountRefresh } from '@/queries/account';
 
 /** The signed-in screens, and the work that goes on behind all of them. */
@@ -9,5 +10,6 @@ export function SignedInStack(): ReactNode {
   useAccountRefresh();
   useOutboxDelivery();
   useFollowedProgramsOffline();
+  usePushes();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

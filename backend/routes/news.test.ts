@@ -1,0 +1,36 @@
+import { testApi } from '../testing/testApi';
+
+const api = testApi();
+
+const titlesFor = async (account) =>
+  (await account.get('/news?pageSize=500').expect(200)).body.items.map(({ title }) => title);
+
+test('a member reads network and home-club news in one list; a guest, the network only', async () => {
+  const staff = await api.account({ role: 'staff', clubId: 'north', networkNews: true });
+  const elsewhere = await api.account({ role: 'staff', clubId: 'south' });
+  await staff.post('/news', { title: 'Everywhere', body: 'x', network: true }).expect(201);
+  await staff.post('/news', { title: 'North only', body: 'x' }).expect(201);
+  const { body: south } = await elsewhere.post('/news', { title: 'South only', body: 'x' });
+
+  const member = await api.account({ linked: true, clubId: 'north' });
+  expect((await titlesFor(member)).slice(0, 2)).toEqual(['North only', 'Everywhere']);
+  expect((await titlesFor(await api.account()))[0]).toBe('Everywhere');
+  await member.get(`/news/${south.id}`).expect(404);
+});
+
+test('network news needs the flag', async () => {
+  const staff = await api.account({ role: 'staff' });
+  await staff.post('/news', { title: 'Hello all', body: 'x', network: true }).expect(403);
+  expect(await titlesFor(staff)).not.toContain('Hello all');
+});
+
+test('a blank title is refused by name, and any other is stored as typed', async () => {
+  const staff = await api.account({ role: 'staff' });
+  const refusal = await staff.post('/news', { title: '  ', body: 'x' }).expect(400);
+  expect(refusal.body.fields).toEqual({ title: 'Title is required' });
+  const { body } = await staff.post('/news', { title: '<script>$set</script>', body: '=1+1' });
+  expect((await staff.get(`/news/${body.id}`)).body).toMatchObject({
+    title: '<script>$set</script>',
+    body: '=1+1',
+  });
+});
