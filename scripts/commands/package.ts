@@ -1,7 +1,7 @@
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build } from 'esbuild';
 import { engines, name, version } from '../../package.json';
+import { bundleForNode } from '../support/bundle';
 import { MEDIA, ROOT, WEB_BUILD } from '../support/paths';
 import { buildWeb } from '../web/buildWeb';
 
@@ -29,17 +29,10 @@ export default async function packageRelease(): Promise<void> {
   await buildWeb();
   console.log('Bundling the server…');
   await rm(RELEASE, { recursive: true, force: true });
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['backend/main.ts', 'backend/operator.ts'],
-    outdir: join(RELEASE, 'lib'),
-    bundle: true,
-    platform: 'node',
-    target: 'node20.19',
-    // Mongoose and the driver tell errors and types apart by their class names.
-    keepNames: true,
-    logLevel: 'warning',
-  });
+  await bundleForNode(
+    { main: 'backend/main.ts', operator: 'backend/operator.ts' },
+    join(RELEASE, 'lib'),
+  );
   await cp(WEB_BUILD, join(RELEASE, 'web'), { recursive: true });
   await cp(MEDIA, join(RELEASE, 'media'), { recursive: true });
   await writeFile(join(RELEASE, 'serve.js'), LAUNCHER);
