@@ -16,3 +16,12 @@ export function equipmentInWords(equipment: readonly Equipment[]): string {
   const last = names.pop() ?? 'no equipment';
   return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
 }
+
+/** "Dumbbells, Bench", or "No equipment". */
+export function equipmentList(equipment: readonly Equipment[]): string {
+  return equipment.map((piece) => EQUIPMENT_LABELS[piece]).join(', ') || 'No equipment';
+}
+
+export function byline({ creatorName, followerCount }: ProgramSummary): string {
+  return dotted(creatorName, counted(followerCount, 'follower'));
+}

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Badge';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GOAL_LABELS, LEVEL_LABELS, LOCATION_LABELS } from '@/constants/labels';
-import { commitment } from '@/utils/programFacts';
+import { byline, commitment } from '@/utils/programFacts';
 import { counted, dotted } from '@/utils/words';
 import { CoverCard } from './CoverCard';
 import { ProgramBadges } from './ProgramBadges';
@@ -23,13 +23,12 @@ export const ProgramCard = memo(function ProgramCard({
 }: {
   program: ProgramSummary;
 }): ReactNode {
-  const { id, title, level, goal, location, creatorName, weeks, daysPerWeek, minutes } = program;
-  const byline = dotted(creatorName, counted(program.followerCount, 'follower'));
+  const { id, title, level, goal, location, weeks, daysPerWeek, minutes } = program;
   const kind = dotted(GOAL_LABELS[goal], LEVEL_LABELS[level], LOCATION_LABELS[location]);
   return (
     <CoverCard
       coverUrl={program.coverUrl}
-      aria-label={`${title}. ${kind}. ${commitment(program)}. ${byline}`}
+      aria-label={`${title}. ${kind}. ${commitment(program)}. ${byline(program)}`}
       onPress={() => openProgram(id)}
     >
       <ProgramBadges program={program} />
@@ -39,7 +38,7 @@ export const ProgramCard = memo(function ProgramCard({
             {title}
           </Text>
           <Text variant="caption" tone="soft">
-            {byline}
+            {byline(program)}
           </Text>
         </Stack>
         <Stack row wrap gap="xs">

@@ -1,0 +1,52 @@
+import type { ProgramSummary } from '@gym/domain/contracts/programs';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { ProgramCard } from '@/components/programs/ProgramCard';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { useShelf } from '@/hooks/useShelf';
+import type { Shelf } from '@/stores/catalogueFilters';
+import { FilterSheet } from './FilterSheet';
+import { LevelAndGoalChips } from './LevelAndGoalChips';
+import { NoMatches } from './NoMatches';
+import { ResultsBar } from './ResultsBar';
+import { SearchBar } from './SearchBar';
+
+const keyOf = ({ id }: ProgramSummary): string => id;
+const renderCard = (program: ProgramSummary): ReactNode => <ProgramCard program={program} />;
+
+/** The Programs tab and Home training, which differ only in their title and their shelf. */
+export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNode }): ReactNode {
+  const view = useShelf(shelf);
+  const { filters, sort } = view;
+  const [filtering, setFiltering] = useState(false);
+  const list = useRef<FlashListRef<ProgramSummary>>(null);
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, sort]);
+
+  return (
+    <Screen
+      fixed
+      header={
+        <>
+          {title}
+          <SearchBar shelf={shelf} filters={filters} onOpenFilters={() => setFiltering(true)} />
+          <LevelAndGoalChips shelf={shelf} filters={filters} />
+        </>
+      }
+    >
+      <List
+        ref={list}
+        query={view.matches}
+        keyOf={keyOf}
+        renderItem={renderCard}
+        header={<ResultsBar view={view} />}
+        skeleton={{ rows: 3, height: 160 }}
+        empty={<NoMatches view={view} />}
+      />
+      {filtering && <FilterSheet view={view} onClose={() => setFiltering(false)} />}
+    </Screen>
+  );
+}
