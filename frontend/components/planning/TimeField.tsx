@@ -47,7 +47,7 @@ export function TimeField({ form, onSubmit, onPick, trailing }: Props): ReactNod
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={20}
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={() => onSubmit()}
         trailing={trailing}
       />
       <ChipStrip>

@@ -1,0 +1,1 @@
+export { MyPrograms as default } from '@/components/following/MyPrograms';
