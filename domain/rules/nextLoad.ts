@@ -63,7 +63,7 @@ function firstTime({ target, lift }: LoadQuestion): Suggestion {
   const spare = durationSec
     ? 'you can control for the whole time'
     : 'that leaves about 3 reps in hand';
-  return { sets, why: `First time here. Pick a weight ${spare}.` };
+  return { sets, why: `No numbers for this one yet. Pick a weight ${spare}.` };
 }
 
 /** Holds grow, up to twice the program's time. Cardio and mobility keep the program's. */

@@ -8,6 +8,7 @@ import { useUser } from '@/stores/account';
 import { outbox, useOutbox } from '@/stores/outbox';
 import { toast } from '@/stores/toasts';
 import { counted } from '@/utils/words';
+import { useSessionUpkeep } from './useSessionUpkeep';
 
 function idsOf(contents: OutboxContents | undefined, status: 'waiting' | 'refused'): string[] {
   return (contents?.logs ?? []).filter((log) => log.status === status).map(({ id }) => id);
@@ -17,6 +18,8 @@ function idsOf(contents: OutboxContents | undefined, status: 'waiting' | 'refuse
 export function useOutboxDelivery(): void {
   const { id: userId } = useUser();
   const client = useQueryClient();
+  // A "Complete" that a crash cut short reaches the outbox when the session is restored.
+  useSessionUpkeep();
 
   useEffect(() => {
     const courier = createCourier(() => outbox.deliver(userId, () => refreshAfterDelivery(client)));

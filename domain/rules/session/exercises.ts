@@ -43,7 +43,8 @@ export function swapExercise(
   const setsLeft = Math.max(1, original.sets.length - done.length);
   const prescribed = represcribe(original.plan.prescribed, substitute, setsLeft);
   const swapped = planExercise(prescribed, lifter, session.day.easy, session.freeKey);
-  const inItsPlace = done.length > 0 ? [{ ...original, sets: done }, swapped] : [swapped];
+  const inItsPlace =
+    done.length > 0 ? [{ ...original, sets: done, replaced: true }, swapped] : [swapped];
   return withoutStaleCountdown({
     ...session,
     exercises: session.exercises.flatMap((each) => (each === original ? inItsPlace : each)),

@@ -31,6 +31,8 @@ export const SessionExercise = z.object({
   plan: ExercisePlan,
   sets: z.array(SessionSet),
   skipped: z.boolean(),
+  /** Swapped for a substitute part-way, and kept for its logged sets. */
+  replaced: z.boolean().optional(),
 });
 export type SessionExercise = z.infer<typeof SessionExercise>;
 
@@ -70,6 +72,11 @@ export const isOpen = (exercise: SessionExercise): boolean => openSets(exercise)
 
 export function currentExercise({ exercises, currentKey }: Session): SessionExercise {
   return exercises.find(({ key }) => key === currentKey) as SessionExercise;
+}
+
+/** The set that the main button logs. */
+export function nextSet(session: Session): SessionSet | undefined {
+  return openSets(currentExercise(session))[0];
 }
 
 export function exerciseWithSet(session: Session, setKey: number): SessionExercise | undefined {

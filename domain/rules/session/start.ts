@@ -9,7 +9,8 @@ import type { ExercisePlan, Session, SessionExercise } from './model';
 
 /** What a suggestion is made from. */
 export interface Lifter {
-  library: readonly Exercise[];
+  /** By id. */
+  library: Readonly<Record<string, Exercise>>;
   records: readonly ExerciseRecord[];
   unit: WeightUnit;
   now: number;
@@ -37,8 +38,7 @@ export function planExercise(
   easy: boolean,
   key: number,
 ): SessionExercise {
-  const { load, stepKg, pattern } =
-    library.find(({ id }) => id === prescribed.exerciseId) ?? unknownLift(prescribed);
+  const { load, stepKg, pattern } = library[prescribed.exerciseId ?? ''] ?? unknownLift(prescribed);
   const lift = { load, stepKg, pattern };
   const recordKey = exerciseKey(prescribed.exerciseId, prescribed.name);
   const record = records.find((each) => each.key === recordKey);

@@ -40,7 +40,12 @@ const lastTime = {
 };
 
 /** A member who benched 3 × 9 at 30 kg three days ago, and has done nothing else. */
-export const lifter = { library, records: foldLogs([], [lastTime]), unit: 'kg', now: START };
+export const lifter = {
+  library: Object.fromEntries(library.map((each) => [each.id, each])),
+  records: foldLogs([], [lastTime]),
+  unit: 'kg',
+  now: START,
+};
 
 export function sessionOf(...exercises) {
   const day = { id: 'day-1', programId: 'program', week: 1, day: 1, title: 'Upper', exercises };
