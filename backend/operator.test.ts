@@ -12,6 +12,7 @@ const run = async (name, ...args) => COMMANDS.get(name)!(args)();
 const NORTH = [
   ...['--id=north', '--name=Gym Club North', '--address=1 High Street', '--phone=0113 496 0000'],
   ...['--lat=53,8', '--lng=-1.55', '--email=North@Example.com', '--time-zone=Europe/London'],
+  '--currency=gbp',
   '--hours=Sat 8:00 – 20:00, mon-tue 06:00-22:00',
 ];
 

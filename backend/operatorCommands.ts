@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { Email, Role } from '@gym/domain/contracts/account';
+import { Currency } from '@gym/domain/contracts/club';
 import { Id, text } from '@gym/domain/contracts/common';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
@@ -17,7 +18,8 @@ export const USAGE = `Usage: npm run operator -- <command> [options]
   club    Create a club, or change the options given on one that exists.
           --id north --name "Gym Club North" --address "1 High Street, Leeds"
           --lat=53.8 --lng=-1.55 --phone "+44 113 496 0000" --email north@example.com
-          --time-zone Europe/London --hours "mon-fri 06:00-22:00, sat-sun 08:00-20:00"
+          --time-zone Europe/London --currency GBP
+          --hours "mon-fri 06:00-22:00, sat-sun 08:00-20:00"
 
   grant   Set an account's role, creating the account if need be.
           --email sam@example.com --role member|creator|staff
@@ -68,6 +70,7 @@ const ClubOptions = z.object({
   phone: text('The phone number', 3, 30),
   email: Email,
   timeZone: z.string().refine(IANAZone.isValidZone, 'Use a time zone such as Europe/Paris'),
+  currency: Currency,
   hours: OpeningHours,
 });
 

@@ -1,16 +1,7 @@
+import type { Club as Shown } from '@gym/domain/contracts/club';
 import { defineModel, required, type Row } from './defineModel';
 
-export interface ClubRow extends Row {
-  name: string;
-  address: string;
-  lat: number;
-  lng: number;
-  phone: string;
-  email: string;
-  /** Day 0 is Monday. A day that is not listed is closed. */
-  hours: { day: number; open: string; close: string }[];
-  timeZone: string;
-}
+export interface ClubRow extends Row, Omit<Shown, 'id'> {}
 
 export const Club = defineModel<ClubRow>('Club', {
   name: required(String),
@@ -21,4 +12,5 @@ export const Club = defineModel<ClubRow>('Club', {
   email: required(String),
   hours: [{ _id: false, day: required(Number), open: required(String), close: required(String) }],
   timeZone: required(String),
+  currency: required(String),
 });

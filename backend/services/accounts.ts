@@ -45,3 +45,13 @@ export async function updateAccount(userId: string, changes: Partial<UserRow>): 
   await User.updateOne({ _id: userId }, { $set: changes });
   return rereadAccount(userId);
 }
+
+/** Looks the accounts up in one read, and gives a function from an id to its name. */
+export async function namesOf(
+  userIds: (string | null)[],
+): Promise<(userId: string | null) => string | null> {
+  const ids = userIds.filter((id) => id !== null);
+  const rows = await User.find({ _id: { $in: ids } }, 'displayName').lean();
+  const names = new Map<string | null, string>(rows.map((row) => [row._id, row.displayName]));
+  return (userId) => names.get(userId) ?? null;
+}

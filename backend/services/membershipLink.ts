@@ -31,6 +31,13 @@ async function recordJoin(
   if (await Referral.exists({ inviteeUserId }).session(session)) {
     throw badField('referralCode', 'You have already used a referral code', 'already_referred');
   }
+  // A write, so that a referrer who is deleting their account is left with no referral.
+  const { matchedCount } = await User.updateOne(
+    { _id: referrer._id },
+    { $inc: { lockCount: 1 } },
+    { session },
+  );
+  if (matchedCount === 0) return;
   await Referral.updateOne(
     { referrerId: referrer._id, status: 'sent' },
     {

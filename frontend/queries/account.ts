@@ -67,8 +67,8 @@ function useAccountChange<Change>(
   });
 }
 
-export function useUpdateProfile(): Write<'PATCH /me', User> {
-  return useAccountChange((body) => call('PATCH /me', { body }), false);
+export function useUpdateProfile({ formShowsError = false } = {}): Write<'PATCH /me', User> {
+  return useAccountChange((body) => call('PATCH /me', { body }), formShowsError);
 }
 
 export function useSetPassword(): Write<'PUT /me/password', User> {

@@ -1,0 +1,1 @@
+export { MemberArea as default } from '@/components/member/MemberArea';
