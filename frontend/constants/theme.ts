@@ -18,9 +18,9 @@ export const colors = {
   primary: '#38BDF8',
   success: '#10B981',
   warning: '#F59E0B',
-  // Purple and red are one shade lighter than usual, to reach 4.5:1 on a card.
+  // Purple and red are lighter than usual, to reach 4.5:1 on a card.
   purple: '#C084FC',
-  danger: '#F87171',
+  danger: '#FB8585',
 } as const;
 
 export type Accent = 'primary' | 'success' | 'warning' | 'purple' | 'danger' | 'secondary';
