@@ -10,9 +10,11 @@ export function commitment({ weeks, daysPerWeek, minutes }: ProgramSummary): str
   return dotted(counted(weeks, 'week'), daysAWeek(daysPerWeek), `${minutes} min`);
 }
 
-/** "dumbbells, bench and step", or "no equipment". */
+/** "dumbbells, a bench and a step", or "no equipment". */
 export function equipmentInWords(equipment: readonly Equipment[]): string {
-  const names = equipment.map((piece) => EQUIPMENT_LABELS[piece].toLowerCase());
+  const names = equipment
+    .map((piece) => EQUIPMENT_LABELS[piece].toLowerCase())
+    .map((name) => (name.endsWith('s') ? name : `a ${name}`));
   const last = names.pop() ?? 'no equipment';
   return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
 }

@@ -17,7 +17,7 @@ import { EquipmentChips } from './EquipmentChips';
 const ALWAYS_IN_VIEW: readonly FilterName[] = ['level', 'goal', 'q'];
 const ANY = { value: undefined, label: 'Any' };
 const LOCATIONS = Location.options.map((value) => ({ value, label: LOCATION_LABELS[value] }));
-const LENGTHS = [20, 30, 45, 60].map((value) => ({ value, label: `${value} min` }));
+const LENGTHS = [20, 30, 45, 60].map((value) => ({ value, label: String(value) }));
 
 /** The chosen filters that live in this sheet. */
 export function sheetFilters(filters: ProgramFilters): FilterName[] {
@@ -85,7 +85,7 @@ export function FilterSheet({
         onChange={(daysPerWeek) => change({ daysPerWeek })}
       />
       <Choices
-        label="Session length, at most"
+        label="Minutes a session, at most"
         choices={[ANY, ...LENGTHS]}
         value={filters.maxMinutes}
         onChange={(maxMinutes) => change({ maxMinutes })}

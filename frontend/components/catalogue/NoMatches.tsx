@@ -23,7 +23,7 @@ export function NoMatches({ view: { shelf, filters, stock } }: { view: ShelfView
       <EmptyCard
         icon={SearchX}
         title="No program matches"
-        message={ways.length > 0 ? 'One filter fewer finds some.' : 'Try again with fewer filters.'}
+        message={ways.length > 0 ? 'Drop one filter to see some.' : 'Try again with fewer filters.'}
         action={ways.length > 0 ? undefined : clearAll}
       />
       {ways.map(({ drop, count }) => (

@@ -5,12 +5,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Tag } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { ChipStrip } from '@/components/ui/Chip';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { useCatalogue } from '@/queries/programs';
 import { resetFilters } from '@/stores/catalogueFilters';
 import { mapLoadable } from '@/utils/loadable';
@@ -36,18 +36,18 @@ export function BestFits({ wishes, onChange }: Props): ReactNode {
         <Text variant="title" role="heading" aria-level={2}>
           Your best fits
         </Text>
-        <Stack row wrap gap={0} style={{ columnGap: space.sm }}>
+        <ChipStrip>
           {WISHES.map((wish) => (
             <Tappable
               key={wish}
               aria-label={`Change: ${wishInWords(wish, wishes)}`}
               onPress={() => onChange(wish)}
-              style={{ justifyContent: 'center', maxWidth: '100%' }}
+              style={{ justifyContent: 'center' }}
             >
               <Tag icon={Pencil} label={wishInWords(wish, wishes)} />
             </Tappable>
           ))}
-        </Stack>
+        </ChipStrip>
       </Stack>
       <Loaded
         query={fits}

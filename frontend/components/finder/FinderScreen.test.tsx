@@ -33,7 +33,7 @@ test('a member can go back a question, and tick several pieces of equipment', ()
   fireEvent.press(screen.getByRole('checkbox', { name: 'Resistance band' }));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Kettlebell' }));
   answer('Continue', '4 days', '30 min');
-  expect(screen.getByText('Needs only resistance band and kettlebell')).toBeOnTheScreen();
+  expect(screen.getByText('Needs only a resistance band and a kettlebell')).toBeOnTheScreen();
   expect(screen.getByText('3 days a week, within your 4')).toBeOnTheScreen();
   expect(screen.getByText('Best fit')).toBeOnTheScreen();
 });

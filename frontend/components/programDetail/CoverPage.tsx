@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { COVER_RATIO } from '@/components/programs/CoverCard';
 import { BackButton } from '@/components/ui/Headers';
 import { Picture } from '@/components/ui/Picture';
 import { Screen } from '@/components/ui/Screen';
@@ -66,7 +65,7 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   filled: { backgroundColor: colors.page, borderColor: colors.hairline },
-  cover: { width: '100%', aspectRatio: COVER_RATIO, backgroundColor: colors.card },
+  cover: { width: '100%', aspectRatio: 8 / 5, backgroundColor: colors.card },
   noCover: { height: 140 },
   sheet: {
     marginTop: -space.xl,

@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { prescription, spokenDuration } from '@/utils/prescription';
 
 interface Props {
@@ -44,22 +44,25 @@ export function ExerciseLine({ line, exercise }: Props): ReactNode {
           </Text>
           {!!restSec && ` · rest ${spokenDuration(restSec)}`}
         </Text>
-        {!!note && (
-          <Text variant="caption" tone="secondary">
-            {note}
-          </Text>
-        )}
       </Stack>
     </>
   );
 
-  if (!open) return <View style={styles.line}>{content}</View>;
   return (
     <>
-      <Tappable onPress={open} accessibilityHint="Shows how it is done" style={styles.line}>
-        {content}
-        <Icon icon={ChevronRight} tone="secondary" size={18} />
-      </Tappable>
+      {open ? (
+        <Tappable onPress={open} accessibilityHint="Shows how it is done" style={styles.line}>
+          {content}
+          <Icon icon={ChevronRight} tone="secondary" size={18} />
+        </Tappable>
+      ) : (
+        <View style={styles.line}>{content}</View>
+      )}
+      {!!note && (
+        <Text variant="caption" tone="secondary" style={styles.note}>
+          {note}
+        </Text>
+      )}
       {watching && (
         <Sheet title={name} onClose={() => setWatching(false)}>
           <Demonstration name={name} stillUrl={exercise?.stillUrl} videoUrl={videoUrl} />
@@ -72,5 +75,6 @@ export function ExerciseLine({ line, exercise }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  note: { paddingLeft: space.gap, borderLeftWidth: 2, borderColor: colors.raised },
   name: { fontSize: 15, lineHeight: 20 },
 });

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function RelatedPrograms({ program, catalogue }: Props): ReactNode {
-  const { id, familyId, creatorId, creatorName, level, location } = program;
+  const { id, familyId, creatorId, level, location } = program;
   const editions = catalogue.filter((other) => other.familyId === familyId && other.id !== id);
   const byCreator = searchPrograms(catalogue, { creatorId }).filter(
     (other) => other.familyId !== familyId,
@@ -45,7 +45,7 @@ export function RelatedPrograms({ program, catalogue }: Props): ReactNode {
         </Section>
       )}
       {others.length > 0 && (
-        <Section title={`More from ${creatorName}`} action={{ label: 'See all', onPress: seeAll }}>
+        <Section title="By the same creator" action={{ label: 'See all', onPress: seeAll }}>
           {others.slice(0, FROM_THE_CREATOR).map((other) => (
             <ProgramCard key={other.id} program={other} />
           ))}

@@ -5,9 +5,8 @@ import { Picture } from '@/components/ui/Picture';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, space } from '@/constants/theme';
 
-/** Covers are drawn at this shape, with the figure right of the middle. */
-export const COVER_RATIO = 8 / 5;
-
+/** Where a cover has its figure, which a crop should keep. */
+const FIGURE = { left: '68%', top: '50%' } as const;
 const LEFT = { x: 0, y: 0.5 };
 const RIGHT = { x: 1, y: 0.5 };
 
@@ -26,10 +25,10 @@ export function CoverCard({ coverUrl, onPress, style, children, ...label }: Prop
     <>
       {coverUrl ? (
         <View style={styles.artwork}>
-          <Picture url={coverUrl} style={StyleSheet.absoluteFill} />
+          <Picture url={coverUrl} contentPosition={FIGURE} style={StyleSheet.absoluteFill} />
           <LinearGradient
             colors={[colors.card, `${colors.card}00`]}
-            locations={[0.02, 0.55]}
+            locations={[0.02, 0.5]}
             start={LEFT}
             end={RIGHT}
             style={styles.fade}
@@ -72,7 +71,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  artwork: { position: 'absolute', top: 0, right: -14, height: '100%', aspectRatio: COVER_RATIO },
+  artwork: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '58%' },
   // One point wider than the picture, so that rounding leaves no bright seam.
   fade: { position: 'absolute', top: 0, bottom: 0, left: -1, right: 0 },
 });

@@ -15,13 +15,19 @@ export const GOAL_ACCENTS: Record<Goal, Accent> = {
   stay_fit: 'success',
 };
 
-export function ProgramBadges({ program }: { program: ProgramSummary }): ReactNode {
+interface Props {
+  program: ProgramSummary;
+  /** Leaves out the location, to stay clear of a card's figure. */
+  brief?: boolean;
+}
+
+export function ProgramBadges({ program, brief }: Props): ReactNode {
   const { goal, level, location } = program;
   return (
     <Stack row wrap gap="xs">
       <Badge label={GOAL_LABELS[goal]} accent={GOAL_ACCENTS[goal]} />
       <Text variant="badge" style={styles.level}>
-        {dotted(LEVEL_LABELS[level], LOCATION_LABELS[location])}
+        {dotted(LEVEL_LABELS[level], !brief && LOCATION_LABELS[location])}
       </Text>
     </Stack>
   );
@@ -30,7 +36,9 @@ export function ProgramBadges({ program }: { program: ProgramSummary }): ReactNo
 const styles = StyleSheet.create({
   level: {
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: space.xs - 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
     overflow: 'hidden',
     borderRadius: radius.badge,
     backgroundColor: colors.veil,

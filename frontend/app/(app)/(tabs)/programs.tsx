@@ -2,18 +2,21 @@ import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Headers';
+import { useRoomFor } from '@/hooks/useRoomFor';
+
+const HOME_TRAINING = {
+  icon: House,
+  label: 'Home training',
+  onPress: () => router.push('/home-training'),
+};
 
 export default function Programs(): ReactNode {
-  const homeTraining = (
-    <Button
-      compact
-      kind="secondary"
-      icon={House}
-      label="Home training"
-      onPress={() => router.push('/home-training')}
-    />
+  const homeTraining = useRoomFor(350) ? (
+    <Button compact kind="secondary" {...HOME_TRAINING} />
+  ) : (
+    <IconButton {...HOME_TRAINING} />
   );
   return (
     <CatalogueScreen
