@@ -4,7 +4,6 @@ import type {
   SessionLog as Log,
   SessionLogChange,
 } from '@gym/domain/contracts/sessionLogs';
-import { exercisesIn } from '@gym/domain/rules/records';
 import { exercises } from '@gym/content/exercises/library';
 import type { ClientSession } from 'mongoose';
 import { DeletedLog } from '../models/DeletedLog';
@@ -39,8 +38,6 @@ function endingAt({ startedAt, doneAt }: Times, end: string, now: Date): Times {
     doneAt: new Date(endMs).toISOString(),
   };
 }
-
-const keysIn = (logs: Log[]): string[] => logs.flatMap(exercisesIn).map(({ key }) => key);
 
 export async function ownLog(
   userId: string,
@@ -102,7 +99,7 @@ export function correctLog(
     };
     const row = toLogRow(log);
     await SessionLog.replaceOne({ _id: row._id }, row, { session, ignoreUndefined: true });
-    await rebuildRecords(userId, keysIn([before, log]), session);
+    await rebuildRecords(before, log, session);
     await tallyChange(userId, { sessions: 0, moments: [before.doneAt, log.doneAt] }, session);
     return log;
   });
@@ -116,7 +113,7 @@ export async function deleteLog(userId: string, id: string): Promise<void> {
     await DeletedLog.create([{ _id, userId }], { session });
     await withdrawCredit(log, session);
     await untickSlot(log, session);
-    await rebuildRecords(userId, keysIn([log]), session);
+    await rebuildRecords(log, undefined, session);
     await tallyChange(userId, { sessions: -1, moments: [log.doneAt] }, session);
     return log;
   });

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import type { LogEntry } from '../contracts/sessionLogs';
-import { type CountedLog, estimatedMaxKg, foldLogs, recordsBeaten, volumeKg } from './records';
+import {
+  type CountedLog,
+  estimatedMaxKg,
+  foldLogs,
+  recordsBeaten,
+  recordsHeld,
+  volumeKg,
+} from './records';
 
 const squat = (reps: number, weightKg: number, more: Partial<LogEntry> = {}): LogEntry => ({
   exercise: 'Back Squat',
@@ -55,6 +62,16 @@ test('a first attempt and a tie beat nothing; a heavier set does, counted yet or
   expect(kindsBeaten([first], onDay(6, [squat(8, 50)]))).toEqual([]);
   expect(kindsBeaten([first], heavier)).toEqual(['weight', 'estimatedMax']);
   expect(kindsBeaten([first, heavier], heavier)).toEqual(['weight', 'estimatedMax']);
+});
+
+test('a log holds a record until another beats it', () => {
+  const logs = [onDay(4, [squat(8, 50)]), onDay(6, [squat(9, 50)]), onDay(8, [squat(6, 60)])];
+  const [record] = foldLogs([], logs);
+  expect(logs.map(({ id }) => recordsHeld(record!, id))).toEqual([
+    [],
+    ['reps'],
+    ['weight', 'estimatedMax'],
+  ]);
 });
 
 test('on an assisted machine, less weight is the record', () => {

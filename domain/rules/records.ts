@@ -176,3 +176,11 @@ export function seriesWithLogs(
     .filter((exercise) => exercise.key === key);
   return [...known, ...added.map(({ performance }) => performance)].sort(oldestFirst);
 }
+
+/** The records that a log still holds. As above, an only attempt holds none. */
+export function recordsHeld({ bests, assisted }: ExerciseRecord, logId: string): RecordKind[] {
+  return RECORD_KINDS.filter((kind) => {
+    const [best, runnerUp] = bests[kind];
+    return best?.logId === logId && runnerUp && lead(kind, assisted, best, runnerUp) > 0;
+  });
+}
