@@ -1,6 +1,6 @@
 import { anEnrolment } from '../testing/enrolments';
 import { aSlot } from '../testing/slots';
-import { agendaFor, dayToPlan, placeOfDay } from './agenda';
+import { agendaFor, dayToPlan, placeOfDay, usualTime } from './agenda';
 
 const TODAY = '2027-01-06';
 const lift = anEnrolment('lift');
@@ -61,4 +61,14 @@ test('a day knows its week without the days being loaded', () => {
 test('the day offered for a new slot is the first that is neither done nor planned', () => {
   const begun = { ...lift, completedDayIds: ['lift-1'] };
   expect(dayToPlan(begun, [slot('lift-2', TODAY), slot('run-3', TODAY)])).toBe('lift-3');
+});
+
+test("a new slot is offered the program's latest time", () => {
+  const slots = [
+    slot('lift-2', TODAY, { time: '18:30' }),
+    slot('lift-1', '2027-01-04', { time: '07:00' }),
+    slot('lift-3', '2027-01-08'),
+  ];
+  expect(usualTime(lift, slots)).toBe('18:30');
+  expect(usualTime(run, slots)).toBeNull();
 });

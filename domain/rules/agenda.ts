@@ -36,6 +36,12 @@ export function dayToPlan(enrolment: Enrolment, slots: readonly PlanSlot[]): str
   return remaining.find((id) => !planned.has(id)) ?? remaining[0] ?? enrolment.dayIds[0];
 }
 
+/** The time to offer for a program's new slots: that of its latest slot that has one. */
+export function usualTime({ id }: Enrolment, slots: readonly PlanSlot[]): string | null {
+  const timed = slots.filter(({ enrolmentId, time }) => enrolmentId === id && time !== null);
+  return inPlanOrder(timed).at(-1)?.time ?? null;
+}
+
 /** Each active program's next day: a missed one first, then the soonest planned, then the newest. */
 function nextDays(enrolments: readonly Enrolment[], undone: readonly PlanSlot[]): Upcoming[] {
   const urgency = ({ enrolment, dayId, slot }: Upcoming): number => {

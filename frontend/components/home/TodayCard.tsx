@@ -1,6 +1,5 @@
 import type { Enrolment } from '@gym/domain/contracts/enrolments';
 import { agendaFor, type Agenda, type Upcoming } from '@gym/domain/rules/agenda';
-import { addDays, weekStartOf } from '@gym/domain/rules/calendar';
 import { slotDate } from '@gym/domain/rules/slots';
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
@@ -13,9 +12,9 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import type { Accent } from '@/constants/theme';
 import { useDayFacts } from '@/hooks/useDayFacts';
+import { useNearSlots } from '@/hooks/useNearSlots';
 import { useToday } from '@/hooks/useNow';
 import { useEnrolments } from '@/queries/enrolments';
-import { useWeekSlots } from '@/queries/planSlots';
 import { openDay, openEnrolment, openSlot } from '@/utils/planNavigation';
 import { dayFromNow, daysDone } from '@/utils/planWords';
 import { dotted } from '@/utils/words';
@@ -121,11 +120,10 @@ function AgendaCover({ agenda, today }: { agenda: Agenda; today: string }): Reac
 /** Today's sessions, else the next day of a followed program. It waits only for the enrolments. */
 export function TodayCard(): ReactNode {
   const today = useToday();
-  const thisWeek = useWeekSlots(weekStartOf(today)).data ?? [];
-  const nextWeek = useWeekSlots(addDays(weekStartOf(today), 7)).data ?? [];
+  const slots = useNearSlots(today);
 
   function show(enrolments: Enrolment[]): ReactNode {
-    const agenda = agendaFor(today, enrolments, [...thisWeek, ...nextWeek]);
+    const agenda = agendaFor(today, enrolments, slots);
     return (
       <>
         <AgendaCover agenda={agenda} today={today} />

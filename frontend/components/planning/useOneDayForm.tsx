@@ -1,10 +1,11 @@
 import type { Enrolment } from '@gym/domain/contracts/enrolments';
-import { dayToPlan } from '@gym/domain/rules/agenda';
+import { dayToPlan, usualTime } from '@gym/domain/rules/agenda';
 import { weekStartOf } from '@gym/domain/rules/calendar';
 import { hasRoom, planDayOf } from '@gym/domain/rules/slots';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
+import { useNearSlots } from '@/hooks/useNearSlots';
 import { useToday } from '@/hooks/useNow';
 import { refuseFullDay, useSlotActions } from '@/hooks/useSlotActions';
 import { useWeekSlots } from '@/queries/planSlots';
@@ -22,13 +23,13 @@ export interface SheetForm {
 /** Adds one day of a program on a date. It offers the first day that is neither done nor planned. */
 export function useOneDayForm(enrolment: Enrolment, date: string, onAdded: () => void): SheetForm {
   const days = useProgramDays(enrolment.programId);
-  const thisWeek = useWeekSlots(weekStartOf(useToday())).data ?? [];
+  const near = useNearSlots(useToday());
   const thatWeek = useWeekSlots(weekStartOf(date)).data ?? [];
   const actions = useSlotActions();
-  const form = useTimeForm();
+  const form = useTimeForm(usualTime(enrolment, near));
   const [pickedId, setPickedId] = useState<string>();
 
-  const offeredId = dayToPlan(enrolment, [...thisWeek, ...thatWeek]);
+  const offeredId = dayToPlan(enrolment, [...near, ...thatWeek]);
   const day =
     days.data?.find(({ id }) => id === pickedId) ?? days.data?.find(({ id }) => id === offeredId);
 

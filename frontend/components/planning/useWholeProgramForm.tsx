@@ -1,4 +1,5 @@
 import type { Enrolment } from '@gym/domain/contracts/enrolments';
+import { usualTime } from '@gym/domain/rules/agenda';
 import { addDays, weekStartOf } from '@gym/domain/rules/calendar';
 import { planDates } from '@gym/domain/rules/planning';
 import { remainingDayIds } from '@gym/domain/rules/progress';
@@ -8,6 +9,7 @@ import { Choices } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useNearSlots } from '@/hooks/useNearSlots';
 import { useToday } from '@/hooks/useNow';
 import { useSubmit } from '@/hooks/useSubmit';
 import { usePlanProgram } from '@/queries/enrolments';
@@ -40,7 +42,7 @@ export function useWholeProgramForm(
   const today = useToday();
   const suggested = useProgram(enrolment.programId).data?.suggestedWeekdays ?? [];
   const plan = usePlanProgram(enrolment.id);
-  const form = useTimeForm();
+  const form = useTimeForm(usualTime(enrolment, useNearSlots(today)));
   const [edited, setEdited] = useState<number[]>();
   const [startsNextWeek, setStartsNextWeek] = useState(false);
 

@@ -55,10 +55,15 @@ export function DaySection({ date, isToday, slots, drag, onAdd, onMenu }: Props)
       ref={drag.mark(weekday)}
       role="group"
       aria-label={formatDate(date, 'longDay')}
-      style={[styles.day, drop && { borderColor: colors[accent], backgroundColor: tint(accent) }]}
+      style={[
+        styles.day,
+        slots.length > 0 && styles.filled,
+        drop && { borderColor: colors[accent], backgroundColor: tint(accent) },
+      ]}
     >
+      {weekday > 0 && !drop && <View style={styles.rule} />}
       <Stack row gap="sm" style={styles.heading}>
-        <Stack row wrap grow gap={0} style={styles.names}>
+        <Stack row wrap grow gap="sm">
           <Text variant="row" role="heading" aria-level={2} tone={isToday ? 'primary' : 'text'}>
             {name}
           </Text>
@@ -112,8 +117,16 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.clear,
   },
+  filled: { paddingBottom: space.xs },
   heading: { minHeight: size.target + 2, paddingLeft: space.xs },
-  names: { columnGap: space.sm },
+  rule: {
+    position: 'absolute',
+    top: 0,
+    left: space.gap,
+    right: space.gap,
+    height: 1,
+    backgroundColor: colors.pressed,
+  },
   add: { marginRight: space.xs + 1 },
   slot: { marginBottom: space.sm },
   readOnly: { paddingHorizontal: space.md },

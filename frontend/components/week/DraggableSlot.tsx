@@ -50,9 +50,7 @@ export function DraggableSlot({ slot, drag, onMenu }: Props): ReactNode {
 
   return (
     <SlotCard style={lifted?.dragged.id === slot.id && styles.leftBehind}>
-      <GestureDetector
-        gesture={pan().minDistance(2).activeCursor('grabbing').withTestId(`grip-${slot.id}`)}
-      >
+      <GestureDetector gesture={pan().minDistance(2).activeCursor('grabbing')}>
         <Grip testID="grip" collapsable={false} />
       </GestureDetector>
       <GestureDetector

@@ -17,7 +17,7 @@ export function EmptyWeek({ active, onPlan }: Props): ReactNode {
       <EmptyCard
         icon={CalendarPlus}
         title="Follow a program to plan your week"
-        message="Its sessions will go on the days that suit you."
+        message="Then put its sessions on the days and at the times that suit you."
         action={{ label: 'Browse programs', onPress: () => router.navigate('/programs') }}
       />
     );

@@ -1,4 +1,5 @@
 import type { PlanSlot } from '@gym/domain/contracts/planSlots';
+import { isSameDay } from '@gym/domain/rules/slots';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -73,6 +74,26 @@ export function useSlotDrag(
     return () => cancelAnimationFrame(frame);
   }, [lifted, travel]);
 
+  function release(dropped: boolean): void {
+    const [moved, { offset }] = [travel.get(), scroll.current];
+    // A quick flick may end before the board has been measured.
+    void held.current?.then((ended) => {
+      const landing = dropOf(ended, moved, offset);
+      if (dropped && landing) onDrop(ended.dragged, landing);
+      setLifted(undefined);
+      setDrop(undefined);
+    });
+    held.current = undefined;
+  }
+
+  // A slot that another phone moves or deletes takes its gesture away with it, unreleased.
+  const isGone =
+    lifted &&
+    !slots.some((slot) => slot.id === lifted.dragged.id && isSameDay(slot, lifted.dragged));
+  useEffect(() => {
+    if (isGone) release(false);
+  });
+
   return {
     lifted,
     drop: lifted && drop,
@@ -88,17 +109,7 @@ export function useSlotDrag(
       void held.current.then(setLifted);
       haptics.knock();
     },
-    release(dropped) {
-      const [moved, { offset }] = [travel.get(), scroll.current];
-      // A quick flick may end before the board has been measured.
-      void held.current?.then((ended) => {
-        const landing = dropOf(ended, moved, offset);
-        if (dropped && landing) onDrop(ended.dragged, landing);
-        setLifted(undefined);
-        setDrop(undefined);
-      });
-      held.current = undefined;
-    },
+    release,
     scrolling: {
       ref: scrollView,
       onScroll: ({ nativeEvent }) => void (scroll.current.offset = nativeEvent.contentOffset.y),
