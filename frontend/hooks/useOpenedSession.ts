@@ -2,6 +2,7 @@ import type { ProgramDay } from '@gym/domain/contracts/programs';
 import { startSession } from '@gym/domain/rules/session/start';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+import { useEnrolments } from '@/queries/enrolments';
 import { useProgram, useProgramDays } from '@/queries/programs';
 import { useSession, useSessionStore } from '@/stores/session';
 import { allOf, type Loadable, mapLoadable } from '@/utils/loadable';
@@ -34,12 +35,16 @@ export function useOpenedSession({
   if (dayUnderWay === dayId && shownId !== logId) setShownId(logId);
 
   const { lifter, loading } = useLifter();
-  const reads = allOf({ program: useProgram(programId), days: useProgramDays(programId) });
+  const program = useProgram(programId);
+  const days = useProgramDays(programId);
+  const followed = useEnrolments().data?.find((enrolment) => enrolment.programId === programId);
+  // Offline, the enrolment may be the only place that has the title.
+  const programTitle = (program.data ?? followed?.program)?.title;
+  const reads = programTitle === undefined ? allOf({ program, days }) : allOf({ days });
   const day = mapLoadable(
     reads,
-    ({ days }) => days.find(({ id, exercises }) => id === dayId && exercises.length > 0) ?? null,
+    (read) => read.days.find(({ id, exercises }) => id === dayId && exercises.length > 0) ?? null,
   );
-  const programTitle = reads.data?.program.title;
   const [newId] = useState(randomUUID);
 
   // Until the member's first edit, fresher numbers may still replace those of the offline cache.

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-/** A browser reports no keyboard, but its window shrinks to about this. */
-const KEYBOARD_HEIGHT = 440;
-const SHORT_HEIGHT = 640;
+/** A browser reports no keyboard, but its window may shrink below this. */
+const SHORT_HEIGHT = 440;
 
 /** How much height a screen has to spend, at the member's text size. */
 export function useRoom(): 'typing' | 'short' | 'tall' {
@@ -16,6 +15,6 @@ export function useRoom(): 'typing' | 'short' | 'tall' {
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
-  if (keyboardOpen || height < KEYBOARD_HEIGHT) return 'typing';
+  if (keyboardOpen || height < SHORT_HEIGHT) return 'typing';
   return height / fontScale < SHORT_HEIGHT ? 'short' : 'tall';
 }

@@ -27,9 +27,11 @@ function noticeFor(timer: Timer, session: Session): Notice {
 function announce(notice: Notice, at: number): () => void {
   const permission =
     Platform.OS === 'web' ? notifications.allowed() : notifications.askPermission();
-  const scheduled = permission.then(async (granted) => {
-    if (granted && at > Date.now()) await notifications.schedule(notice, at);
-  });
+  const scheduled = permission
+    .then(async (granted) => {
+      if (granted && at > Date.now()) await notifications.schedule(notice, at);
+    })
+    .catch(toastError);
   return () => void scheduled.then(() => notifications.cancel(notice.id)).catch(toastError);
 }
 
@@ -37,7 +39,7 @@ function announce(notice: Notice, at: number): () => void {
 export function useSessionUpkeep(): void {
   const { id: userId } = useUser();
   const store = useSessionStore();
-  const timer = useSession(({ session }) => session?.timer);
+  const endsAt = useSession(({ session }) => session?.timer?.endsAt);
 
   useEffect(() => {
     const sync = (): void => void store.getState().sync();
@@ -52,18 +54,18 @@ export function useSessionUpkeep(): void {
 
   useEffect(() => {
     const { session, edit } = store.getState();
-    if (!timer || !session) return;
-    const cancelNotice = announce(noticeFor(timer, session), timer.endsAt);
+    if (!session?.timer || !endsAt) return;
+    const cancelNotice = announce(noticeFor(session.timer, session), endsAt);
     const check = setInterval(() => {
       const now = Date.now();
       // Ending it in the background would withdraw the notice before it is seen.
-      if (now < timer.endsAt || AppState.currentState === 'background') return;
-      if (now - timer.endsAt < JUST_NOW_MS) haptics.success();
-      edit((latest) => (latest.timer?.endsAt === timer.endsAt ? endTimer(latest, now) : latest));
+      if (now < endsAt || AppState.currentState === 'background') return;
+      if (now - endsAt < JUST_NOW_MS) haptics.success();
+      edit((latest) => (latest.timer?.endsAt === endsAt ? endTimer(latest, now) : latest));
     }, CHECK_EVERY_MS);
     return () => {
       clearInterval(check);
       cancelNotice();
     };
-  }, [store, timer]);
+  }, [store, endsAt]);
 }

@@ -56,7 +56,7 @@ export function Dock({ session, ending, onOverview }: Props): ReactNode {
   return (
     <>
       {room !== 'typing' && <LastSetBar session={session} />}
-      {room !== 'typing' && set && <Steppers set={set} plan={exercise.plan} />}
+      {room === 'tall' && set && <Steppers set={set} plan={exercise.plan} />}
       <Stack row wrap gap="sm" align="stretch">
         <IconButton
           icon={ListChecks}

@@ -1,8 +1,13 @@
 import type { Session, SessionExercise } from '@gym/domain/rules/session/model';
 import { groupOf } from '@gym/domain/rules/session/order';
+import Target from 'lucide-react-native/icons/target';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Tag } from '@/components/ui/Badge';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/constants/theme';
 import { useUser } from '@/stores/account';
 import { prescription, spokenDuration } from '@/utils/prescription';
 import { setsText } from '@/utils/setText';
@@ -27,34 +32,37 @@ export function ExerciseIntro({
   const place = `Exercise ${session.exercises.indexOf(exercise) + 1} of ${session.exercises.length}`;
   const group = groupName(session, exercise);
   return (
-    <Stack gap="xs">
-      <Text variant="badge" tone={group ? 'purple' : 'primary'}>
-        {dotted(place, group)}
-      </Text>
-      <Text variant="headline" role="heading" aria-live="polite">
-        {prescribed.name}
-      </Text>
-      <Text variant="label" tone="soft">
-        {dotted(
-          prescription(prescribed),
-          !!prescribed.restSec && `${spokenDuration(prescribed.restSec)} rest`,
+    <Stack gap="sm">
+      <Stack gap={0}>
+        <Text variant="badge" tone={group ? 'purple' : 'primary'}>
+          {dotted(place, group)}
+        </Text>
+        <Text variant="headline" role="heading" aria-live="polite">
+          {prescribed.name}
+        </Text>
+      </Stack>
+      <Stack row wrap gap="sm">
+        <Tag icon={Target} label={prescription(prescribed)} />
+        {!!prescribed.restSec && (
+          <Tag icon={Timer} label={`${spokenDuration(prescribed.restSec)} rest`} />
         )}
-      </Text>
-      {!!prescribed.note && (
-        <Text variant="caption" tone="soft">
-          {prescribed.note}
-        </Text>
-      )}
-      {lastTime.length > 0 && (
-        <Text variant="caption" tone="secondary">
-          Last time: {setsText(lastTime, weightUnit)}
-        </Text>
-      )}
-      {!!why && (
-        <Text variant="caption" tone="primary">
-          {why}
-        </Text>
+      </Stack>
+      {(lastTime.length > 0 || !!why) && (
+        <Stack gap={0} style={styles.advice}>
+          {lastTime.length > 0 && (
+            <Text variant="label">Last time: {setsText(lastTime, weightUnit)}</Text>
+          )}
+          {!!why && (
+            <Text variant="caption" tone="soft">
+              {why}
+            </Text>
+          )}
+        </Stack>
       )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  advice: { marginTop: space.xs, paddingLeft: 10, borderLeftWidth: 2, borderColor: colors.primary },
+});

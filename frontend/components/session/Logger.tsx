@@ -1,6 +1,6 @@
-import { currentExercise, nextSet, type Session, setTally } from '@gym/domain/rules/session/model';
+import { currentExercise, nextSet, type Session } from '@gym/domain/rules/session/model';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Demonstration } from '@/components/exercises/Demonstration';
 import { ExerciseCues } from '@/components/exercises/ExerciseCues';
 import { Notice } from '@/components/ui/Notice';
@@ -24,7 +24,8 @@ import { SetList } from './SetList';
 import { SwapSheet } from './SwapSheet';
 import { WarmUps } from './WarmUps';
 
-const DEMONSTRATION_HEIGHT = 176;
+/** Narrow phones are short too, and need their height for the sets. */
+const NARROW_WIDTH = 360;
 
 function SaveProblem(): ReactNode {
   const problem = useSession((state) => state.saveProblem);
@@ -46,7 +47,9 @@ export function Logger({ session }: { session: Session }): ReactNode {
   const known = library?.[prescribed.exerciseId ?? ''];
   const videoUrl = prescribed.videoUrl ?? known?.videoUrl;
   const barWeightKg = lift.load === 'barbell' ? nextSet(session)?.values.weightKg : undefined;
-  const warmingUp = session.warmUps.length > 0 && setTally(session).logged === 0;
+  // It stays for the whole first exercise, so that no row moves under a thumb.
+  const warmingUp = session.warmUps.length > 0 && exercise === session.exercises[0];
+  const demonstrationHeight = useWindowDimensions().width < NARROW_WIDTH ? 112 : 176;
 
   const scroll = useRef<ScrollView>(null);
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [exercise.key]);
@@ -62,19 +65,21 @@ export function Logger({ session }: { session: Session }): ReactNode {
           </>
         }
         hero={
-          !!videoUrl && (
-            <Demonstration
-              name={prescribed.name}
-              stillUrl={known?.stillUrl}
-              videoUrl={videoUrl}
-              style={{ height: DEMONSTRATION_HEIGHT, marginBottom: -space.gap }}
-            />
-          )
+          <View style={styles.hero}>
+            {warmingUp && <WarmUps exercises={session.warmUps} />}
+            {!!videoUrl && (
+              <Demonstration
+                name={prescribed.name}
+                stillUrl={known?.stillUrl}
+                videoUrl={videoUrl}
+                style={{ height: demonstrationHeight }}
+              />
+            )}
+          </View>
         }
         footer={<Dock session={session} ending={ending} onOverview={() => setSheet('overview')} />}
       >
         <Stack>
-          {warmingUp && <WarmUps exercises={session.warmUps} />}
           <ExerciseIntro session={session} exercise={exercise} />
           {exercise.skipped ? (
             <SkippedNotice exercise={exercise} />
@@ -82,6 +87,7 @@ export function Logger({ session }: { session: Session }): ReactNode {
             <SetList exercise={exercise} />
           )}
           {barWeightKg !== undefined && <Plates weightKg={barWeightKg} />}
+          <Notice accent="secondary" message={prescribed.note} />
           <ExerciseActions
             exercise={exercise}
             hasNote={session.note.trim() !== ''}
@@ -101,3 +107,5 @@ export function Logger({ session }: { session: Session }): ReactNode {
     </SetForms>
   );
 }
+
+const styles = StyleSheet.create({ hero: { paddingTop: space.sm, marginBottom: -space.gap } });

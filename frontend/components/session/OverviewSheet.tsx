@@ -5,19 +5,18 @@ import {
   type SessionExercise,
 } from '@gym/domain/rules/session/model';
 import { goTo } from '@gym/domain/rules/session/order';
-import Check from 'lucide-react-native/icons/check';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Play from 'lucide-react-native/icons/play';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Row, type RowProps } from '@/components/ui/Row';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { useExerciseLibrary } from '@/queries/exercises';
 import { useEditSession } from '@/stores/session';
-import { prescription } from '@/utils/prescription';
-import { dotted } from '@/utils/words';
+import { counted, dotted } from '@/utils/words';
 import { groupName } from './ExerciseIntro';
 
 interface Props {
@@ -26,34 +25,32 @@ interface Props {
   onClose: () => void;
 }
 
-function emblem(exercise: SessionExercise, isCurrent: boolean): Pick<RowProps, 'icon' | 'accent'> {
-  if (exercise.skipped) return { icon: SkipForward, accent: 'secondary' };
-  if (!isOpen(exercise)) return { icon: Check, accent: 'success' };
-  return isCurrent ? { icon: Play, accent: 'primary' } : { icon: Dumbbell, accent: 'secondary' };
+function standing(exercise: SessionExercise, isCurrent: boolean): ReactNode {
+  if (exercise.skipped) return undefined;
+  if (!isOpen(exercise)) return <Icon icon={CircleCheck} tone="success" />;
+  return isCurrent && <Badge label="Now" />;
 }
 
 export function OverviewSheet({ session, onDiscard, onClose }: Props): ReactNode {
   const edit = useEditSession();
+  const library = useExerciseLibrary().data;
   return (
     <Sheet title="All exercises" onClose={onClose}>
       <Stack gap="sm">
         {session.exercises.map((exercise) => {
           const { key, plan, sets, skipped } = exercise;
+          const done = `${sets.filter(isLogged).length} of ${counted(sets.length, 'set')}`;
           return (
             <Row
               key={key}
-              {...emblem(exercise, key === session.currentKey)}
+              leading={
+                <ExerciseThumbnail
+                  stillUrl={library?.[plan.prescribed.exerciseId ?? '']?.stillUrl}
+                />
+              }
               title={plan.prescribed.name}
-              detail={
-                skipped
-                  ? 'Skipped'
-                  : dotted(prescription(plan.prescribed), groupName(session, exercise))
-              }
-              trailing={
-                <Text variant="label" tone="secondary">
-                  {sets.filter(isLogged).length} of {sets.length}
-                </Text>
-              }
+              detail={dotted(skipped ? 'Skipped' : done, groupName(session, exercise))}
+              trailing={standing(exercise, key === session.currentKey)}
               onPress={() => {
                 edit((latest) => goTo(latest, key));
                 onClose();

@@ -20,7 +20,7 @@ const HEADLINES: Record<RecordKind, string> = {
 function describe({ kind, assisted, mark, previous }: BeatenRecord, unit: WeightUnit): string {
   const headline = kind === 'weight' && assisted ? 'Least help yet' : HEADLINES[kind];
   const written = (set: Mark): string => setsText([set], unit);
-  return `${headline}: ${written(mark)}, beating ${written(previous)}`;
+  return `${headline}: ${written(mark)}\nBest before: ${written(previous)}`;
 }
 
 /** One line an exercise, for the weightiest of the records that it beat. */

@@ -34,17 +34,19 @@ function WarmUp({ exercise }: { exercise: DayExercise }): ReactNode {
 /** Advice rather than steps: nothing here is logged. */
 export function WarmUps({ exercises }: { exercises: DayExercise[] }): ReactNode {
   return (
-    <ChipStrip>
-      <Stack gap={0} align="center" justify="center">
-        <Icon icon={Flame} tone="warning" size={18} />
-        <Text variant="badge" tone="warning">
-          Warm up
-        </Text>
-      </Stack>
-      {exercises.map((exercise, index) => (
-        <WarmUp key={index} exercise={exercise} />
-      ))}
-    </ChipStrip>
+    <Stack style={{ paddingHorizontal: space.gutter }}>
+      <ChipStrip>
+        <Stack gap={0} align="center" justify="center">
+          <Icon icon={Flame} tone="warning" size={18} />
+          <Text variant="badge" tone="warning">
+            Warm up
+          </Text>
+        </Stack>
+        {exercises.map((exercise, index) => (
+          <WarmUp key={index} exercise={exercise} />
+        ))}
+      </ChipStrip>
+    </Stack>
   );
 }
 
