@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { space } from '@/constants/theme';
+import { useFieldAboveKeyboard } from '@/hooks/useFieldAboveKeyboard';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useSessionEnding } from '@/hooks/useSessionEnding';
 import { type SetForm, SetForms } from '@/hooks/useSetForm';
@@ -52,6 +53,8 @@ export function Logger({ session }: { session: Session }): ReactNode {
   const demonstrationHeight = useWindowDimensions().width < NARROW_WIDTH ? 112 : 176;
 
   const scroll = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
+  useFieldAboveKeyboard(scroll, top, !sheet);
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [exercise.key]);
 
   return (
@@ -65,7 +68,7 @@ export function Logger({ session }: { session: Session }): ReactNode {
           </>
         }
         hero={
-          <View style={styles.hero}>
+          <View ref={top} style={styles.hero}>
             {warmingUp && <WarmUps exercises={session.warmUps} />}
             {!!videoUrl && (
               <Demonstration
