@@ -56,6 +56,7 @@ test('a plan needs weekdays, an editable week and an active enrolment', async ()
   const sam = await aFollower(api);
   await planAll(sam, { weekdays: [] }).expect(400);
   await planAll(sam, { startDate: '2027-01-03' }).expect(409);
+  await planAll(sam, { startDate: '9999-12-31' }).expect(400);
   await sam.leave();
   await planAll(sam).expect(409);
   await moveOn(sam).expect(409);

@@ -7,7 +7,7 @@ import { insertSlot, planDayOf, removeSlot, slotDate } from '@gym/domain/rules/s
 import { DateTime } from 'luxon';
 import type { ClientSession } from 'mongoose';
 import { Enrolment } from '../models/Enrolment';
-import { conflict } from '../utils/apiError';
+import { badField, conflict } from '../utils/apiError';
 import { type Following, ownEnrolment } from './enrolmentStore';
 import { newSlot, requireEditable, requireRoom } from './planSlots';
 import { findSlots, saveSlots, type Slot } from './slotStore';
@@ -76,6 +76,7 @@ export function planProgram(
 ): Promise<Slot[]> {
   return replan({ userId, id, today }, async (enrolment, slots, session) => {
     requireEditable(weekStartOf(startDate), today);
+    if (startDate > addDays(today, 366)) throw badField('startDate', 'Start within a year');
     await Enrolment.updateOne({ _id: id }, { weekdays }, { session });
     const dayIds = remainingDayIds(enrolment);
     const dates = planDates(startDate, weekdays, dayIds.length);

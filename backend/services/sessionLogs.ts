@@ -31,10 +31,11 @@ function markAssisted(entries: LogEntry[]): LogEntry[] {
 
 /** The session with the same length, ending at `end` or now, whichever is earlier. */
 function endingAt({ startedAt, doneAt }: Times, end: string, now: Date): Times {
-  const endMs = Math.min(Date.parse(end), now.getTime());
+  // Nothing starts before 1970, which keeps every year at four digits.
+  const endMs = Math.max(0, Math.min(Date.parse(end), now.getTime()));
   const lengthMs = startedAt ? Math.max(0, Date.parse(doneAt) - Date.parse(startedAt)) : 0;
   return {
-    startedAt: startedAt && new Date(endMs - lengthMs).toISOString(),
+    startedAt: startedAt && new Date(Math.max(0, endMs - lengthMs)).toISOString(),
     doneAt: new Date(endMs).toISOString(),
   };
 }
@@ -45,7 +46,7 @@ export async function ownLog(
   session: ClientSession | null = null,
 ): Promise<Log> {
   return toLog(
-    found(await SessionLog.findById(logRowId(userId, id)).session(session).lean(), 'Log'),
+    found(await SessionLog.findById(logRowId(userId, id)).session(session).lean(), 'Session'),
   );
 }
 

@@ -7,20 +7,14 @@ import {
 import { foldLogs, seriesWithLogs } from '@gym/domain/rules/records';
 import { weeksWithLogs } from '@gym/domain/rules/trainingWeeks';
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { callerFor } from '@/services/api';
-import { useQueuedLogs, type QueuedLog } from '@/stores/outbox';
 import { phoneZone, today } from '@/utils/dates';
 import type { Loadable } from '@/utils/loadable';
+import { useCountedLogs } from './countedLogs';
 import { everyPage } from './paging';
 
 const call = callerFor(historyApi);
-
-/** A refused log counts for nothing until it has been fixed. */
-function useCountedLogs(): QueuedLog[] {
-  const queued = useQueuedLogs();
-  return useMemo(() => queued.filter(({ status }) => status !== 'refused'), [queued]);
-}
 
 /** The server's records alone, to fetch ahead of a session. */
 export const exerciseRecordsQuery: UseQueryOptions<ExerciseRecord[]> = {

@@ -48,7 +48,7 @@ export function ExerciseChart({ record: { assisted }, performances }: Props): Re
   const since = formatDate(first.doneAt, 'date');
   return (
     <Card gap="md">
-      <Stack row wrap justify="space-between">
+      <Stack row align="flex-start" justify="space-between">
         <Reading label="Latest" value={written(latest.value)} />
         {marks.length > 1 && (
           <Reading

@@ -1,12 +1,10 @@
 import { setCount, volumeKg } from '@gym/domain/rules/records';
 import { logMinutes } from '@gym/domain/rules/trainingWeeks';
 import { formatVolume } from '@gym/domain/rules/weights';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { surfaces } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -64,7 +62,6 @@ export const LogRow = memo(function LogRow({ log }: { log: AnyLog }): ReactNode 
           </Text>
         </Stack>
       </Stack>
-      <Icon icon={ChevronRight} tone="secondary" />
     </Tappable>
   );
 });

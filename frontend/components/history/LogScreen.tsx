@@ -27,6 +27,7 @@ function LogDetails({ log }: { log: AnyLog }): ReactNode {
   const { weightUnit } = useUser();
   const records = useExerciseRecords().data;
   const [minutes, volume] = [logMinutes(log), volumeKg(log.entries)];
+  const [lifted, unit] = formatVolume(volume, weightUnit).split(' ');
   return (
     <>
       <Stack gap="xs">
@@ -45,7 +46,7 @@ function LogDetails({ log }: { log: AnyLog }): ReactNode {
           figures={[
             { label: 'Time', value: minutes > 0 ? `${minutes} min` : undefined },
             { label: 'Sets', value: setCount(log.entries) },
-            ...(volume > 0 ? [{ label: 'Lifted', value: formatVolume(volume, weightUnit) }] : []),
+            ...(volume > 0 ? [{ label: `${unit} lifted`, value: lifted }] : []),
           ]}
         />
       </Card>

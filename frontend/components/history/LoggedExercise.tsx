@@ -48,17 +48,9 @@ export function LoggedExercise({ logId, exercise: { key, name, sets }, record }:
     <Stack gap={0} role="group" aria-label={name} style={[surfaces.row, styles.card]}>
       <Stack row style={styles.head}>
         <ExerciseThumbnail stillUrl={stillUrl} />
-        <Stack grow gap={0}>
-          <Text variant="row">{name}</Text>
-          {held.length > 0 && (
-            <Stack row gap="xs">
-              <Icon icon={Trophy} tone="warning" size={14} />
-              <Text variant="caption" tone="warning">
-                {dotted(...held)}
-              </Text>
-            </Stack>
-          )}
-        </Stack>
+        <Text variant="row" style={{ flex: 1 }}>
+          {name}
+        </Text>
         {record && (
           <IconButton
             icon={TrendingUp}
@@ -68,6 +60,14 @@ export function LoggedExercise({ logId, exercise: { key, name, sets }, record }:
           />
         )}
       </Stack>
+      {held.length > 0 && (
+        <Stack row gap="sm" style={styles.head}>
+          <Icon icon={Trophy} tone="warning" size={16} />
+          <Text variant="label" tone="warning">
+            {dotted(...held)}
+          </Text>
+        </Stack>
+      )}
       {sets.map((set, index) => (
         <Stack key={index} row wrap justify="space-between" accessible style={styles.set}>
           <Text variant="label" tone="secondary">

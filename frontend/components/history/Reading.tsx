@@ -12,11 +12,11 @@ interface Props {
 /** A figure under its label, at the head of a chart. */
 export function Reading({ label, value, end }: Props): ReactNode {
   return (
-    <Stack gap={0} accessible align={end ? 'flex-end' : 'flex-start'}>
+    <Stack gap={0} accessible align={end ? 'flex-end' : 'flex-start'} style={{ flexShrink: 1 }}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>
-      <Text variant="headline">{value}</Text>
+      <Text variant="section">{value}</Text>
     </Stack>
   );
 }

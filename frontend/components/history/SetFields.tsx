@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { fonts, size, space } from '@/constants/theme';
+import { colors, fonts, size, space } from '@/constants/theme';
 import type { TypedLog } from '@/utils/logForm';
 import { FIELD_NAMES, type SetField } from '@/utils/setText';
 
@@ -57,7 +57,7 @@ function NumberField({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        style={styles.input}
+        style={[styles.input, invalid && { color: colors.danger }]}
       />
     </Stack>
   );

@@ -43,7 +43,7 @@ export function WeekBars({ week }: { week: TrainingWeek }): ReactNode {
   }));
   return (
     <Card gap="md">
-      <Stack row wrap justify="space-between">
+      <Stack row align="flex-start" justify="space-between">
         <Reading label="Time trained" value={`${week.minutes} min`} />
         <Reading end label="Lifted" value={formatVolume(week.volumeKg, weightUnit)} />
       </Stack>

@@ -38,7 +38,7 @@ export function WeeksChart({ weeks }: { weeks: TrainingWeek[] }): ReactNode {
     .join('. ');
   return (
     <Card gap="md">
-      <Stack row wrap justify="space-between">
+      <Stack row align="flex-start" justify="space-between">
         <Reading label="This week" value={written(values.at(-1) ?? 0)} />
         <Reading end label="Best week" value={written(Math.max(...values))} />
       </Stack>
