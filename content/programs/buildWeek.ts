@@ -1,44 +1,16 @@
 import type { DayExercise, ProgramDay } from '@gym/domain/contracts/programs';
-import { isHardPattern } from '@gym/domain/rules/weeklySets';
 import { along, type Week } from './calendar';
-import {
-  type Block,
-  type Edition,
-  type Family,
-  type Move,
-  type Session,
-  sessionsOf,
-} from './notation';
+import { type Edition, type Family, type Move, type Session, sessionsOf } from './notation';
 import { effortNote, repsFor, type Rung, rungOf, SCHEMES } from './progression';
 import { isMultiJoint, usualRestSec } from './rest';
+import { EASY_CARDIO_SHARE, type SetCounter, setCounter } from './setCounter';
 import { walkingNote } from './walking';
 import { lineFor, warmUpFor } from './warmUp';
 
 const MAIN_LIFTS_A_DAY = 2;
-const EASY_SHARE = { lifting: 0.55, cardio: 0.7 };
+const REST_STEP_SEC = 15;
+/** From here on an effort is counted in whole minutes, and an easy week shortens it. */
 const LONG_EFFORT_SEC = 300;
-
-type SetCounter = (block: Block) => number;
-
-/** An easy week halves the lifting. Odd counts round up or down, whichever keeps the week on target. */
-function setCounter(week: Week): SetCounter {
-  let owed = 0;
-  return (block) => {
-    const sets = along(block.sets, week.progress);
-    if (!week.easy) return sets;
-    const hardMoves = block.moves.filter((move) =>
-      isHardPattern(rungOf(move, week).exercise.pattern),
-    ).length;
-    if (hardMoves === 0) return Math.round(sets * EASY_SHARE.cardio);
-    owed += sets * hardMoves * EASY_SHARE.lifting;
-    const kept = Math.min(
-      Math.ceil(sets / 2),
-      Math.max(1, Math.floor(sets / 2), Math.round(owed / hardMoves)),
-    );
-    owed -= kept * hardMoves;
-    return kept;
-  };
-}
 
 function doseOf(
   move: Move,
@@ -52,7 +24,7 @@ function doseOf(
   }
   const seconds = move.seconds ?? 0;
   if (along(seconds, 0) < LONG_EFFORT_SEC) return { durationSec: along(seconds, rung.progress, 5) };
-  const minutes = (along(seconds, week.progress) / 60) * (week.easy ? EASY_SHARE.cardio : 1);
+  const minutes = (along(seconds, week.progress) / 60) * (week.easy ? EASY_CARDIO_SHARE : 1);
   return { durationSec: Math.round(minutes) * 60 };
 }
 
@@ -88,10 +60,11 @@ function buildSession(
     const { block, move, sets, rung } = item;
     const isMainLift = mainLifts.includes(item);
     const dose = doseOf(move, rung, isMainLift, week);
+    const statedRest = (move === block.moves.at(-1) && block.roundRestSec) || block.restSec;
     const restSec =
-      block.restSec === undefined
-        ? usualRestSec(rung.exercise, dose.repsMax ?? dose.reps, isMainLift, week)
-        : along(block.restSec, week.progress, 5);
+      statedRest === undefined
+        ? usualRestSec(rung.exercise, dose.repsMax ?? dose.reps ?? Infinity, isMainLift, week)
+        : along(statedRest, week.progress, REST_STEP_SEC);
     const group = groups.includes(block) && {
       group: String.fromCharCode(65 + groups.indexOf(block)),
     };

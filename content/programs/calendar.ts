@@ -19,6 +19,9 @@ export interface Week {
 
 const SHORTEST_WITH_EASY_WEEKS = 8;
 
+const isPeriodised = (progression: Progression): boolean =>
+  progression === 'wave' || progression === 'blocks';
+
 /** A cycle divides the program evenly, so that the last hard block is never cut short. */
 function weeksBetweenEasyWeeks(
   level: Level,
@@ -26,7 +29,7 @@ function weeksBetweenEasyWeeks(
   weeks: number,
 ): number | undefined {
   if (level === 'beginner' || weeks < SHORTEST_WITH_EASY_WEEKS) return undefined;
-  if (progression === 'wave' || progression === 'blocks') return 4;
+  if (isPeriodised(progression)) return 4;
   const preferred = level === 'advanced' ? [6, 5, 4, 7] : [6, 5, 7, 8];
   return preferred.find((length) => weeks % length === 0);
 }
@@ -38,6 +41,9 @@ export function share(step: number, steps: number): number {
 export function weeksOf({ level, goal, ...family }: Family, edition: Edition): Week[] {
   const { weeks, progression = family.progression } = edition;
   const easyEvery = weeksBetweenEasyWeeks(level, progression, weeks);
+  if (isPeriodised(progression) && (!easyEvery || weeks % easyEvery > 0)) {
+    throw new Error(`${edition.id}: waves and blocks need 8, 12 or 16 weeks, past beginner level`);
+  }
   const cycleLength = easyEvery ?? weeks;
   const easyWeeksBy = (number: number): number => (easyEvery ? Math.floor(number / easyEvery) : 0);
   return Array.from({ length: weeks }, (_, index) => {

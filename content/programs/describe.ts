@@ -20,6 +20,7 @@ type Sentence = string | false;
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const COUNTS = ['no', 'one', 'two', 'three', 'four', 'five', 'six'];
 const LONGEST_TASTER_WEEKS = 4;
+const NOTABLE_CARDIO_RISE = 5;
 
 const ADVICE: Record<Goal, Sentence> = {
   lose_weight:
@@ -49,13 +50,10 @@ function walking({ walking: target }: Edition): Sentence {
 
 function theWeek({ edition, minutes, equipment }: Facts): Sentence[] {
   const sessions = sessionsOf(edition);
-  const plan = sessions.map(
-    ({ weekday, session }) =>
-      `${session.title.toLowerCase().replace(/\b[a-z]$/, (letter) => letter.toUpperCase())} on ${WEEKDAYS[weekday]}`,
-  );
+  const plan = sessions.map(({ weekday, session }) => `“${session.title}” on ${WEEKDAYS[weekday]}`);
   return [
     `You train ${COUNTS[sessions.length]} days a week, for about ${minutes} minutes on average.`,
-    `A week that leaves time to recover: ${plan.join('; ')}.`,
+    `The suggested week is ${conjunction.format(plan)}.`,
     equipment.length === 0 && 'You need no equipment beyond what a home already has.',
     walking(edition),
   ];
@@ -101,16 +99,18 @@ function theProgress({ family, edition, days }: Facts): Sentence[] {
     lifting.some((block) => block.moves.some((move) => move.ladder.length > 1)) &&
       'new variations take over from earlier ones',
     lifting.some((block) => rises(block.sets)) && 'some exercises gain a set',
-    blocks.some((block) => falls(block.restSec)) && 'the rests between rounds shorten',
-    lastCardio > firstCardio &&
-      `cardio in the sessions grows from ${firstCardio} to ${lastCardio} minutes a week`,
+    blocks.some((block) => falls(block.roundRestSec)) && 'the rests between rounds shorten',
   ].filter((change) => change !== false);
   return [
     lifts.some(({ load }) => load !== 'none') &&
       SCHEMES[edition.progression ?? family.progression].explained,
     changes.length > 0 && `Over the ${edition.weeks} weeks, ${conjunction.format(changes)}.`,
+    lifts.every(({ load }) => load === 'none') &&
+      'The reps are a guide: do more or fewer, so that each set ends with the stated reps in hand.',
     lifts.some(({ equipment }) => equipment.join() === 'band') &&
       'When a band gets easy, shorten it or take a stronger one.',
+    lastCardio >= firstCardio + NOTABLE_CARDIO_RISE &&
+      `Cardio in the sessions grows from ${firstCardio} to ${lastCardio} minutes a week.`,
     easyWeeks(days),
   ];
 }

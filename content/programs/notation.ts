@@ -20,6 +20,8 @@ export interface Block {
   sets: Ramp;
   /** Left out, the rest follows from the level, the goal and the lift. */
   restSec?: Ramp;
+  /** After a round's last move, in place of `restSec`. */
+  roundRestSec?: Ramp;
   moves: readonly Move[];
 }
 
@@ -94,8 +96,12 @@ export function steady(ladder: Ladder, minutes: Ramp, note?: string): Block {
   return { sets: 1, restSec: 0, moves: [timed(ladder, seconds, note)] };
 }
 
-/** Intervals with one move, a superset with two, a circuit with more. The rest follows each move. */
-export function rounds(count: Ramp, rest: { restSec: Ramp }, ...moves: Move[]): Block {
+/** Intervals with one move, a superset with two, a circuit with more. */
+export function rounds(
+  count: Ramp,
+  rest: { restSec: Ramp; roundRestSec?: Ramp },
+  ...moves: Move[]
+): Block {
   return { sets: count, ...rest, moves };
 }
 

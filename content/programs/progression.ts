@@ -29,31 +29,31 @@ export const SCHEMES: Record<Progression, Scheme> = {
   },
   linear: {
     explained:
-      'For the first half, the two main lifts of each day have a fixed number of reps and gain a small step of weight after every good session. After that they have a range, and you add reps before weight.',
+      'For the first half, the main lifts have a fixed number of reps and gain a small step of weight after every good session. After that they have a range, and you add reps before weight.',
     mainLiftReps: (range, week) => (inFirstHalf(week) ? [range[0], range[0]] : range),
     mainLiftNote: (week) =>
       inFirstHalf(week) ? 'If every rep is clean, add the smallest step next time.' : undefined,
   },
   wave: {
     explained:
-      'The two main lifts of each day move in waves: three weeks of falling reps and rising weight, then a step back. Start each wave a little heavier than the last.',
-    mainLiftReps: (range, week) => windowAt(range, 1 - week.cycleProgress),
+      'The main lifts move in waves: three weeks of falling reps and rising weight, then a step back. Start each wave a little heavier than the last.',
+    mainLiftReps: (range, week) => windowAt(range, week.easy ? 1 : 1 - week.cycleProgress),
     mainLiftNote: (week) =>
       week.cycleProgress > 0 ? 'The wave rises: add 2 to 5 % to last week’s weight.' : undefined,
   },
   blocks: {
     explained:
-      'The two main lifts of each day move through four-week blocks, from lighter sets with more reps to heavier sets with fewer.',
+      'The main lifts move through four-week blocks, from lighter sets with more reps to heavier sets with fewer.',
     mainLiftReps: (range, week) =>
       windowAt(range, 1 - share(cycleOf(week) - 1, week.weeks / week.cycleLength)),
     mainLiftNote: (week) =>
       week.number > 1 && week.cycleProgress === 0
-        ? 'A new block: go about 5 % heavier than in the last one.'
+        ? 'A new block: the reps drop, so go heavier than in the last one.'
         : undefined,
   },
   topSet: {
     explained:
-      'On the two main lifts of each day, the first set is your heaviest and the rest are about 10 % lighter. Add weight only when that top set reaches the top of its range.',
+      'On the main lifts, the first set is your heaviest and the rest are about 10 % lighter. Add weight only when that top set reaches the top of its range.',
     mainLiftReps: (range) => range,
     mainLiftNote: () => 'The first set is your top set. Take 10 % off for the rest.',
   },
@@ -84,8 +84,10 @@ export function rungOf({ ladder }: Move, week: Week): Rung {
 export function repsFor(range: RepRange, rung: Rung, isMainLift: boolean, week: Week): RepRange {
   if (rung.exercise.pattern === 'power') return range;
   if (rung.exercise.load === 'none') return windowAt(range, week.easy ? 0 : rung.progress);
-  return isMainLift && !week.easy ? SCHEMES[week.progression].mainLiftReps(range, week) : range;
+  return isMainLift ? SCHEMES[week.progression].mainLiftReps(range, week) : range;
 }
+
+const REPS_IN_HAND = ['one rep', 'two reps', 'three reps'];
 
 /** How hard to push this week. Nobody is sent to failure. */
 export function effortNote(week: Week): string {
@@ -95,5 +97,5 @@ export function effortNote(week: Week): string {
   }
   const closest = week.goal === 'gain_muscle' && week.level !== 'beginner' ? 1 : 2;
   const inHand = along([3, closest], week.cycleProgress);
-  return `This week, finish every set with about ${inHand} ${inHand === 1 ? 'rep' : 'reps'} in hand.`;
+  return `This week, finish every set with about ${REPS_IN_HAND[inHand - 1]} in hand.`;
 }

@@ -4,6 +4,7 @@ import type { Week } from './calendar';
 
 export const HEAVY_REPS = 6;
 export const HEAVY_REST_SEC = 180;
+const MODERATE_REPS = 10;
 
 const MULTI_JOINT: readonly Pattern[] = [
   'squat',
@@ -22,17 +23,17 @@ export function isMultiJoint({ pattern }: Pick<Exercise, 'pattern'>): boolean {
 const REST_SEC: Record<Level, Record<Goal, { main: number; multiJoint: number; other: number }>> = {
   beginner: {
     lose_weight: { main: 60, multiJoint: 60, other: 45 },
-    gain_muscle: { main: 90, multiJoint: 90, other: 90 },
+    gain_muscle: { main: 120, multiJoint: 90, other: 90 },
     stay_fit: { main: 75, multiJoint: 60, other: 60 },
   },
   intermediate: {
-    lose_weight: { main: 90, multiJoint: 75, other: 45 },
-    gain_muscle: { main: 150, multiJoint: 105, other: 60 },
+    lose_weight: { main: 120, multiJoint: 75, other: 45 },
+    gain_muscle: { main: 150, multiJoint: 120, other: 75 },
     stay_fit: { main: 120, multiJoint: 75, other: 60 },
   },
   advanced: {
     lose_weight: { main: 150, multiJoint: 90, other: 60 },
-    gain_muscle: { main: 180, multiJoint: 120, other: 75 },
+    gain_muscle: { main: 180, multiJoint: 150, other: 90 },
     stay_fit: { main: 150, multiJoint: 90, other: 60 },
   },
 };
@@ -42,7 +43,7 @@ const DRILL_REST_SEC = { mobility: 10, balance: 30 };
 /** The rest after a straight set, where the edition does not state one. */
 export function usualRestSec(
   exercise: Exercise,
-  topReps: number | undefined,
+  topReps: number,
   isMainLift: boolean,
   { level, goal }: Week,
 ): number {
@@ -51,7 +52,7 @@ export function usualRestSec(
   if (pattern === 'mobility') return DRILL_REST_SEC.mobility;
   if (pattern === 'balance' && level !== 'advanced') return DRILL_REST_SEC.balance;
   if (pattern === 'power') return rest.multiJoint;
-  if (topReps !== undefined && topReps <= HEAVY_REPS) return HEAVY_REST_SEC;
-  if (isMainLift) return rest.main;
+  if (topReps <= HEAVY_REPS) return HEAVY_REST_SEC;
+  if (isMainLift && topReps <= MODERATE_REPS) return rest.main;
   return isMultiJoint(exercise) ? rest.multiJoint : rest.other;
 }

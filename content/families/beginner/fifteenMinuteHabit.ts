@@ -1,4 +1,4 @@
-import { day, type Family, reps, rounds, steady, timed } from '../../programs/notation';
+import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
 
 export const fifteenMinuteHabit: Family = {
   id: 'fifteen-minute-habit',
@@ -11,20 +11,21 @@ export const fifteenMinuteHabit: Family = {
     'For anyone whose plans to exercise keep losing to a full diary. The sessions are short enough that there is always time, because the habit matters most.',
   progression: 'double',
   warmUpOn: 'march',
-  next: { programId: 'fifteen-minute-habit', why: 'for another round' },
+  next: { programId: 'desk-day-reset', why: 'for longer sessions with mobility work' },
   editions: [
     {
       id: 'fifteen-minute-habit',
       title: 'The Fifteen-Minute Habit',
       intro: 'Strength circuits alternate with brisk cardio, all with no equipment.',
       weeks: 8,
-      cover: 'bodyweight-squat',
+      cover: 'incline-push-up',
+      walking: [50, 140],
       week: {
         mon: day(
           'Strength circuit',
           rounds(
-            3,
-            { restSec: [30, 20] },
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
             reps('bodyweight-squat', [8, 15]),
             reps('incline-push-up', [8, 15]),
             reps('doorway-row', [8, 15]),
@@ -36,8 +37,8 @@ export const fifteenMinuteHabit: Family = {
         thu: day(
           'Second circuit',
           rounds(
-            3,
-            { restSec: [30, 20] },
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
             reps('bodyweight-squat', [8, 15]),
             reps('incline-push-up', [8, 15]),
             reps('doorway-row', [8, 15]),
@@ -55,6 +56,202 @@ export const fifteenMinuteHabit: Family = {
             timed('shadow-boxing', [40, 55]),
           ),
         ),
+      },
+    },
+    {
+      id: 'fifteen-minute-habit-two-days',
+      title: 'The Least That Works',
+      intro: 'Two short circuits a week, and a walking target, are a real start.',
+      weeks: 6,
+      cover: 'knee-push-up',
+      walking: 60,
+      week: {
+        tue: day(
+          'Quick circuit A',
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('bodyweight-squat', [8, 15]),
+            reps('knee-push-up', [8, 15]),
+            reps('doorway-row', [8, 15]),
+            reps('glute-bridge', [10, 17]),
+            reps('bird-dog', [8, 12]),
+          ),
+        ),
+        fri: day(
+          'Quick circuit B',
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('reverse-lunge', [8, 12]),
+            reps('incline-push-up', [8, 15]),
+            reps('doorway-row', [8, 15]),
+            reps('hip-hinge', [8, 15]),
+            timed('plank', [20, 40]),
+          ),
+        ),
+      },
+    },
+    {
+      id: 'fifteen-minute-habit-dumbbells',
+      title: 'Fifteen Minutes with Dumbbells',
+      intro: 'Three small circuits use one pair of dumbbells.',
+      weeks: 8,
+      cover: 'dumbbell-bent-over-row',
+      walking: [60, 150],
+      week: {
+        mon: day(
+          'Squat, press and row',
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('goblet-squat', [8, 12]),
+            reps('dumbbell-floor-press', [8, 12]),
+            reps('dumbbell-bent-over-row', [8, 12]),
+            timed('plank', [20, 40]),
+          ),
+        ),
+        wed: day(
+          'Hinge, row and carry',
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('dumbbell-romanian-deadlift', [8, 12]),
+            reps('dumbbell-bent-over-row', [8, 12]),
+            reps('dumbbell-curl', [10, 15]),
+            timed('farmers-carry', [20, 40]),
+          ),
+        ),
+        fri: day(
+          'Lunge, press and row',
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('dumbbell-reverse-lunge', [8, 12]),
+            reps('dumbbell-floor-press', [8, 12]),
+            reps('dumbbell-bent-over-row', [8, 12]),
+            reps('dead-bug', [8, 12]),
+          ),
+        ),
+      },
+    },
+    {
+      id: 'fifteen-minute-habit-half-hour',
+      title: 'From Fifteen Minutes to Thirty',
+      intro:
+        'Once the habit has stuck, three half-hour dumbbell sessions cover strength and stamina together.',
+      weeks: 12,
+      cover: 'goblet-squat',
+      walking: [80, 130],
+      week: {
+        mon: day(
+          'Squat and row',
+          lift('goblet-squat', [2, 3], [8, 12]),
+          lift('dumbbell-floor-press', 2, [8, 12]),
+          lift('one-arm-dumbbell-row', 2, [8, 12]),
+          lift('dead-bug', 2, [8, 12]),
+          rounds([3, 4], { restSec: 15 }, timed('march', [60, 75]), timed('step-jack', [45, 60])),
+        ),
+        wed: day(
+          'Hinge and box',
+          lift('dumbbell-romanian-deadlift', [2, 3], [8, 12]),
+          lift('dumbbell-pullover', 2, [10, 15]),
+          lift('lateral-raise', 2, [10, 15]),
+          hold('side-plank', 2, [15, 30]),
+          rounds(
+            [5, 6],
+            { restSec: 30 },
+            timed('shadow-boxing', [60, 75], 'Jab and cross only, moving your feet between them.'),
+          ),
+        ),
+        fri: day(
+          'Lunge and row',
+          lift('dumbbell-reverse-lunge', [2, 3], [8, 12]),
+          lift('incline-push-up', 2, [8, 15]),
+          lift('dumbbell-bent-over-row', 2, [8, 12]),
+          lift('dumbbell-curl', 2, [10, 15]),
+          rounds([3, 4], { restSec: 15 }, timed('step-jack', [45, 60]), timed('march', [60, 75])),
+        ),
+      },
+    },
+    {
+      id: 'fifteen-minute-habit-morning',
+      title: 'Before Breakfast',
+      intro: 'Each session wakes up stiff joints first and then does a little work.',
+      weeks: 4,
+      cover: 'lateral-lunge',
+      walking: 60,
+      week: {
+        mon: day(
+          'Morning legs',
+          hold('cat-cow', 1, [40, 55]),
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('lateral-lunge', [8, 12]),
+            reps('knee-push-up', [8, 13]),
+            reps('one-arm-doorway-row', [8, 12]),
+          ),
+        ),
+        wed: day(
+          'Morning hips',
+          hold('downward-dog', 1, [40, 55]),
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('single-leg-glute-bridge', [8, 12]),
+            reps('prone-pulldown', [8, 13]),
+            timed('side-plank', [15, 30]),
+            reps('plank-shoulder-tap', [8, 12]),
+          ),
+        ),
+        fri: day(
+          'Morning whole body',
+          hold('inchworm', 1, [40, 55]),
+          rounds(
+            2,
+            { restSec: 15, roundRestSec: [45, 30] },
+            reps('split-squat', [8, 12]),
+            reps('knee-push-up', [8, 13]),
+            reps('one-arm-doorway-row', [8, 12]),
+          ),
+        ),
+      },
+    },
+    {
+      id: 'fifteen-minute-habit-band',
+      title: 'A Band by the Kettle',
+      intro: 'Keep a band where you will see it. Two circuits and two short walks make the week.',
+      weeks: 10,
+      cover: 'band-squat',
+      walking: [40, 110],
+      week: {
+        mon: day(
+          'Band circuit A',
+          rounds(
+            2,
+            { restSec: 20, roundRestSec: [75, 45] },
+            reps('band-squat', [8, 15]),
+            reps('band-chest-press', [8, 15]),
+            reps('band-row', [8, 15]),
+            reps('band-good-morning', [8, 15]),
+            reps('band-pallof-press', [8, 12]),
+          ),
+        ),
+        wed: day('Short walk', steady('brisk-walk', [12, 20])),
+        fri: day(
+          'Band circuit B',
+          rounds(
+            2,
+            { restSec: 20, roundRestSec: [75, 45] },
+            reps('split-squat', [8, 12]),
+            reps('band-chest-press', [8, 15]),
+            reps('band-pulldown', [8, 15]),
+            reps('band-deadlift', [8, 15]),
+            reps('band-pull-apart', [10, 18]),
+          ),
+        ),
+        sun: day('Weekend walk', steady('brisk-walk', [15, 25])),
       },
     },
   ],

@@ -1,4 +1,4 @@
-import { day, type Family, hold, lift, reps, rounds } from '../../programs/notation';
+import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
 
 export const oneKettlebell: Family = {
   id: 'one-kettlebell',
@@ -11,7 +11,7 @@ export const oneKettlebell: Family = {
     'For minimalists who know the basic lifts and own one kettlebell. Choose a bell that you can press about eight times.',
   progression: 'double',
   warmUpOn: 'march',
-  next: { programId: 'one-kettlebell', why: 'for another round' },
+  next: { programId: 'loaded-mobility', why: 'to take your strength into longer ranges' },
   editions: [
     {
       id: 'one-kettlebell',
@@ -19,35 +19,36 @@ export const oneKettlebell: Family = {
       intro: 'Moves are paired, so you get through more in the same time as the rests shorten.',
       weeks: 8,
       cover: 'kettlebell-swing',
+      walking: 150,
       week: {
         mon: day(
           'Swing and press',
           rounds(
-            3,
-            { restSec: [45, 30] },
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-swing', [12, 15]),
             reps('kettlebell-press', [6, 10]),
           ),
           rounds(
-            3,
-            { restSec: [45, 30] },
+            [3, 4],
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-goblet-squat', [8, 12]),
             reps('kettlebell-row', [8, 12]),
           ),
-          lift('push-up', 3, [8, 16]),
+          lift('push-up', 2, [8, 16]),
           hold('suitcase-carry', 3, [20, 35]),
         ),
         wed: day(
           'Squat and floor press',
           rounds(
-            3,
-            { restSec: [45, 30] },
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-goblet-squat', [8, 12]),
             reps('kettlebell-floor-press', [8, 12]),
           ),
           rounds(
-            3,
-            { restSec: [45, 30] },
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-deadlift', [8, 12]),
             reps('kettlebell-row', [8, 12]),
           ),
@@ -56,18 +57,206 @@ export const oneKettlebell: Family = {
         fri: day(
           'Lunge and swing',
           rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('push-up', [8, 16]),
+          ),
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          lift('dead-bug', 3, [8, 12]),
+        ),
+      },
+    },
+    {
+      id: 'one-kettlebell-short',
+      title: 'Twenty-Five Minutes with a Bell',
+      intro: 'One circuit a session, for a busy month.',
+      weeks: 4,
+      cover: 'kettlebell-row',
+      walking: 150,
+      week: {
+        mon: day(
+          'Swing circuit',
+          rounds(
             3,
-            { restSec: [45, 30] },
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('push-up', [8, 13]),
+            reps('kettlebell-row', [8, 12]),
+            reps('plank-shoulder-tap', [8, 12]),
+          ),
+          hold('suitcase-carry', 2, [20, 35]),
+        ),
+        wed: day(
+          'Lunge circuit',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('one-arm-doorway-row', [8, 13]),
+            timed('plank', [30, 45]),
+            reps('bird-dog', [8, 12]),
+          ),
+        ),
+        fri: day(
+          'Squat circuit',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('diamond-push-up', [6, 11]),
+            reps('kettlebell-row', [8, 12]),
+            reps('single-leg-glute-bridge', [8, 13]),
+          ),
+        ),
+      },
+    },
+    {
+      id: 'one-kettlebell-strength',
+      title: 'Slow Strength with One Kettlebell',
+      intro:
+        'Straight sets with full rests, and harder bodyweight moves where the bell is too light.',
+      weeks: 12,
+      cover: 'kettlebell-clean',
+      walking: 150,
+      week: {
+        mon: day(
+          'Press and split squat',
+          lift('kettlebell-clean', 3, [6, 6]),
+          lift('kettlebell-press', 2, [6, 10]),
+          lift('bulgarian-split-squat', 3, [8, 14]),
+          lift('table-row', 3, [6, 12]),
+          lift('single-leg-deadlift', 2, [8, 14]),
+          hold('hollow-hold', 3, [20, 35]),
+        ),
+        wed: day(
+          'Floor press and hinge',
+          lift('kettlebell-floor-press', [3, 4], [8, 12]),
+          lift('kettlebell-deadlift', 2, [8, 12]),
+          lift('kettlebell-row', 3, [8, 12]),
+          lift('cossack-squat', 2, [6, 12]),
+          hold('side-plank', 3, [20, 35]),
+        ),
+        fri: day(
+          'Squat and push-up',
+          lift('single-leg-chair-squat', 3, [6, 12]),
+          lift('decline-push-up', 3, [6, 12]),
+          lift('kettlebell-row', 3, [8, 12]),
+          lift('single-leg-hip-thrust', 2, [8, 14]),
+          hold('suitcase-carry', 3, [20, 35]),
+        ),
+      },
+    },
+    {
+      id: 'one-kettlebell-walks',
+      title: 'Kettlebell and Country Walks',
+      intro: 'Two kettlebell days leave room for two good walks.',
+      weeks: 10,
+      cover: 'kettlebell-reverse-lunge',
+      walking: 80,
+      week: {
+        mon: day(
+          'Swing and squat',
+          rounds(
+            [2, 3],
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-floor-press', [8, 12]),
+          ),
+          rounds(
+            [3, 4],
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          lift('bird-dog', 3, [8, 12]),
+        ),
+        wed: day('Brisk walk', steady('brisk-walk', [30, 45])),
+        fri: day(
+          'Lunge and press',
+          rounds(
+            [2, 3],
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-reverse-lunge', [8, 12]),
             reps('push-up', [8, 16]),
           ),
           rounds(
             3,
-            { restSec: [45, 30] },
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-deadlift', [8, 12]),
+            reps('one-arm-doorway-row', [8, 14]),
+          ),
+          lift('kettlebell-press', 2, [6, 10]),
+          lift('plank-shoulder-tap', 3, [8, 12]),
+        ),
+        sun: day('Long walk', steady('brisk-walk', [40, 55])),
+      },
+    },
+    {
+      id: 'one-kettlebell-rope',
+      title: 'Bell and Rope',
+      intro: 'Skipping gets two short days of its own between three with the bell.',
+      weeks: 8,
+      cover: 'jump-rope',
+      walking: 120,
+      week: {
+        mon: day(
+          'Clean and squat',
+          lift('kettlebell-clean', 3, [6, 6]),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('push-up', [8, 16]),
+          ),
+          lift('kettlebell-row', 3, [8, 12]),
+          lift('reverse-crunch', 3, [10, 16]),
+        ),
+        tue: day(
+          'Skipping',
+          rounds([10, 12], { restSec: 45 }, timed('jump-rope', [45, 60])),
+          steady('march', 4, 'Ease off and let your breathing settle.'),
+        ),
+        wed: day(
+          'Swing and press',
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-press', [6, 10]),
+          ),
+          lift('table-row', 3, [6, 12]),
+          hold('suitcase-carry', 3, [20, 35]),
+        ),
+        fri: day(
+          'Lunge and floor press',
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('kettlebell-floor-press', [8, 12]),
+          ),
+          rounds(
+            [3, 4],
+            { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-swing', [12, 15]),
             reps('kettlebell-row', [8, 12]),
           ),
-          lift('dead-bug', 3, [8, 12]),
+        ),
+        sat: day(
+          'Skipping and boxing',
+          rounds(
+            6,
+            { restSec: 20 },
+            timed('jump-rope', [45, 60]),
+            timed('shadow-boxing', [60, 75]),
+            timed('march', 45),
+          ),
         ),
       },
     },

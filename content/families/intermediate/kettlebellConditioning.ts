@@ -1,0 +1,312 @@
+import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+
+export const kettlebellConditioning: Family = {
+  id: 'kettlebell-conditioning',
+  team: 'team-conditioning',
+  added: '2027-01-04',
+  level: 'intermediate',
+  goal: 'lose_weight',
+  location: 'gym',
+  about:
+    'For people who want to lose weight and like mastering one tool. You should know how to hinge before you swing.',
+  progression: 'double',
+  warmUpOn: 'rower',
+  next: { programId: 'kettlebell-density', why: 'if you get a pair of your own' },
+  editions: [
+    {
+      id: 'kettlebell-conditioning',
+      title: 'Kettlebell Conditioning',
+      intro: 'Three days of swings, squats, presses and carries are joined by one steady walk.',
+      weeks: 8,
+      cover: 'kettlebell-press',
+      walking: [140, 200],
+      week: {
+        mon: day(
+          'Swing and press',
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-press', [8, 10]),
+          ),
+          rounds(
+            [3, 4],
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          lift('push-up', 2, [8, 16]),
+          hold('suitcase-carry', 3, [20, 35]),
+        ),
+        wed: day(
+          'Squat and floor press',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('kettlebell-floor-press', [8, 12]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            timed('plank', [30, 50]),
+          ),
+        ),
+        fri: day(
+          'Lunge and carry',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('push-up', [8, 16]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-deadlift', [8, 12]),
+            timed('suitcase-carry', [20, 35]),
+          ),
+        ),
+        sat: day('Steady hill walk', steady('treadmill-walk', [30, 50])),
+      },
+    },
+    {
+      id: 'kettlebell-conditioning-swings',
+      title: 'A Month of Swings',
+      intro: 'The swing is in every lifting day, with bodyweight moves around it.',
+      weeks: 4,
+      cover: 'kettlebell-swing',
+      walking: 130,
+      week: {
+        mon: day(
+          'Swing and push-up',
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('push-up', [8, 13]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('bodyweight-squat', [12, 17]),
+            reps('inverted-row', [8, 12]),
+          ),
+          hold('hollow-hold', 3, [20, 35]),
+        ),
+        tue: day('Easy jog', steady('treadmill-run', [23, 28])),
+        thu: day(
+          'Swing and dip',
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('dip', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('reverse-lunge', [8, 13]),
+            reps('inverted-row', [8, 12]),
+          ),
+          lift('plank-shoulder-tap', 3, [8, 12]),
+        ),
+        sat: day(
+          'Swing and squat',
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('incline-push-up', [12, 17]),
+          ),
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('lat-pulldown', [8, 12]),
+          ),
+          hold('side-plank', 3, [20, 35]),
+        ),
+      },
+    },
+    {
+      id: 'kettlebell-conditioning-doubles',
+      title: 'Two Bells and a Bike',
+      intro: 'Double front squats and cleans raise the load, and two rides keep the legs turning.',
+      weeks: 12,
+      cover: 'bike-intervals',
+      walking: [100, 180],
+      week: {
+        mon: day(
+          'Clean and squat',
+          lift('kettlebell-clean', 3, [8, 8]),
+          rounds(
+            4,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-front-squat', [8, 12]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-floor-press', [8, 12]),
+            reps('kettlebell-deadlift', [8, 12]),
+          ),
+          lift('hanging-knee-raise', 3, [8, 14]),
+        ),
+        tue: day(
+          'Bike intervals',
+          rounds(
+            [8, 12],
+            { restSec: 80 },
+            timed('bike-intervals', 40, 'About 8 out of 10 for effort.'),
+          ),
+          steady('bike', 8, 'Ease off and let your breathing settle.'),
+        ),
+        thu: day(
+          'Press and lunge',
+          rounds(
+            4,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-press', [8, 10]),
+            reps('assisted-pull-up', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('push-up', [8, 16]),
+          ),
+          lift('kettlebell-swing', 3, [12, 15]),
+          hold('suitcase-carry', 3, [20, 35]),
+        ),
+        sat: day('Long ride', steady('bike', [35, 55])),
+      },
+    },
+    {
+      id: 'kettlebell-conditioning-rower',
+      title: 'Bells and Oars',
+      intro: 'Each kettlebell circuit is followed by the rower.',
+      weeks: 10,
+      cover: 'kettlebell-reverse-lunge',
+      walking: [100, 170],
+      week: {
+        mon: day(
+          'Squat circuit and row',
+          rounds(
+            [3, 4],
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('push-up', [8, 16]),
+            reps('kettlebell-row', [8, 12]),
+            reps('dead-bug', [8, 12]),
+          ),
+          steady('rower', [10, 16]),
+        ),
+        tue: day(
+          'Cross-trainer',
+          steady('elliptical', [25, 38], 'Easy pace: you should be able to chat.'),
+        ),
+        thu: day(
+          'Swing circuit and row',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-press', [8, 10]),
+            reps('lat-pulldown', [8, 12]),
+            reps('reverse-crunch', [10, 16]),
+          ),
+          rounds([5, 8], { restSec: 60 }, timed('rower-intervals', 45)),
+        ),
+        sat: day(
+          'Lunge circuit and row',
+          rounds(
+            [3, 4],
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-reverse-lunge', [8, 12]),
+            reps('kettlebell-floor-press', [8, 12]),
+            reps('inverted-row', [8, 12]),
+            reps('kettlebell-deadlift', [8, 12]),
+          ),
+          steady('rower', [10, 16]),
+        ),
+      },
+    },
+    {
+      id: 'kettlebell-conditioning-five-days',
+      title: 'Kettlebell and Treadmill, Turn About',
+      intro: 'Five half-hours, with lifting and treadmill days in turn.',
+      weeks: 6,
+      cover: 'treadmill-intervals',
+      walking: 110,
+      week: {
+        mon: day(
+          'Deadlift and press',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-deadlift', [8, 12]),
+            reps('kettlebell-press', [8, 10]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            timed('plank', [30, 50]),
+          ),
+        ),
+        tue: day(
+          'Walk with surges',
+          steady('treadmill-walk', 8),
+          rounds(
+            [6, 8],
+            { restSec: 90 },
+            timed('treadmill-intervals', 30, 'Firm but controlled: about 7 out of 10.'),
+          ),
+          steady('treadmill-walk', 4, 'Ease off and let your breathing settle.'),
+        ),
+        wed: day(
+          'Swing and floor press',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-swing', [12, 15]),
+            reps('kettlebell-floor-press', [8, 12]),
+            reps('inverted-row', [8, 12]),
+          ),
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('lateral-lunge', [8, 14]),
+            reps('bird-dog', [8, 12]),
+          ),
+        ),
+        thu: day(
+          'Easy walk',
+          steady('treadmill-walk', [24, 30], 'Easy pace: you should be able to chat.'),
+        ),
+        fri: day(
+          'Squat and carry',
+          rounds(
+            3,
+            { restSec: 20, roundRestSec: [120, 75] },
+            reps('kettlebell-goblet-squat', [8, 12]),
+            reps('push-up', [8, 15]),
+            reps('kettlebell-row', [8, 12]),
+          ),
+          rounds(
+            2,
+            { restSec: 30, roundRestSec: [90, 60] },
+            reps('single-leg-glute-bridge', [8, 14]),
+            timed('suitcase-carry', [20, 35]),
+          ),
+        ),
+      },
+    },
+  ],
+};
