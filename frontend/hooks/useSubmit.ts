@@ -1,4 +1,4 @@
-import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { get, type FieldErrors, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { messageOf, Refusal } from '@/utils/errors';
 
 interface Submission {
@@ -12,6 +12,7 @@ interface Submission {
 export function useSubmit<Typed extends FieldValues, Parsed>(
   form: UseFormReturn<Typed, unknown, Parsed>,
   save: (values: Parsed) => Promise<unknown>,
+  onInvalid?: (errors: FieldErrors<Typed>) => void,
 ): Submission {
   const { isSubmitting, errors } = form.formState;
 
@@ -25,7 +26,7 @@ export function useSubmit<Typed extends FieldValues, Parsed>(
 
   return {
     submit() {
-      if (!isSubmitting) void form.handleSubmit((values) => save(values).catch(show))();
+      if (!isSubmitting) void form.handleSubmit((values) => save(values).catch(show), onInvalid)();
     },
     busy: isSubmitting,
     problem: errors.root?.message,
