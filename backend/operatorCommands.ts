@@ -5,6 +5,7 @@ import { Id, text } from '@gym/domain/contracts/common';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { Club } from './models/Club';
+import { issueImportKey } from './services/importKeys';
 import { grantRole } from './services/roles';
 import { OpeningHours } from './utils/openingHours';
 
@@ -23,7 +24,10 @@ export const USAGE = `Usage: npm run operator -- <command> [options]
 
   grant   Set an account's role, creating the account if need be.
           --email sam@example.com --role member|creator|staff
-          Staff also take --club north, and --network-news to post to every club.`;
+          Staff also take --club north, and --network-news to post to every club.
+
+  import-key  Issue the key for a club's membership system. The old one stops working.
+          --club north`;
 
 const flagOf = (field: string): string => field.replace(/[A-Z]/g, '-$&').toLowerCase();
 
@@ -109,4 +113,10 @@ const grant: Command = (args) => {
   };
 };
 
-export const COMMANDS = new Map(Object.entries({ clubs, club, grant }));
+const importKey: Command = (args) => {
+  const { club: clubId } = readOptions(z.object({ club: Id }), args);
+  return async () =>
+    `The import key of "${clubId}", shown only now:\n${await issueImportKey(clubId)}`;
+};
+
+export const COMMANDS = new Map(Object.entries({ clubs, club, grant, 'import-key': importKey }));

@@ -1,20 +1,24 @@
 import { RENEWED_TOKEN_HEADER, type User } from '@gym/domain/contracts/account';
 import type { Request, Response } from 'express';
+import { clubWithKey } from '../services/importKeys';
 import { authenticate, rereadAccount } from '../services/signIns';
-import { forbidden, notSignedIn } from '../utils/apiError';
-import type { ClubCaller, SignedInCaller } from './handler';
+import { ApiError, forbidden, notSignedIn } from '../utils/apiError';
+import type { ClubCaller, ClubSystemCaller, SignedInCaller } from './handler';
 
 export interface Guard<Caller> {
-  name: 'anyone' | 'signedIn' | 'linked' | 'creator' | 'staff';
+  name: 'anyone' | 'signedIn' | 'linked' | 'creator' | 'staff' | 'clubSystem';
   admit: (req: Request, res: Response) => Promise<Caller>;
 }
+
+const bearerOf = (req: Request): string | undefined =>
+  /^bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
 export const anyone: Guard<object> = { name: 'anyone', admit: async () => ({}) };
 
 export const signedIn: Guard<SignedInCaller> = {
   name: 'signedIn',
   async admit(req, res) {
-    const token = /^bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    const token = bearerOf(req);
     if (!token) throw notSignedIn();
     const { user, signInId, renewedToken } = await authenticate(token);
     if (renewedToken) res.setHeader(RENEWED_TOKEN_HEADER, renewedToken);
@@ -61,3 +65,17 @@ export const staff = restricted(
   (user): user is ClubUser => user.role === 'staff' && user.homeClubId !== null,
   'Only club staff can do this',
 );
+
+/** A club's membership system, which sends its import key in place of a token. */
+export const clubSystem: Guard<ClubSystemCaller> = {
+  name: 'clubSystem',
+  async admit(req) {
+    const clubId = await clubWithKey(bearerOf(req) ?? '');
+    if (clubId) return { clubId };
+    throw new ApiError(
+      401,
+      'bad_import_key',
+      "Send the club's current import key as the bearer token",
+    );
+  },
+};

@@ -13,6 +13,10 @@ export interface ClubCaller extends SignedInCaller {
   user: User & { homeClubId: string };
 }
 
+export interface ClubSystemCaller {
+  clubId: string;
+}
+
 export interface Call<Endpoint, Route> {
   params: ParamsOf<Route>;
   query: Parsed<Endpoint, 'query'>;
@@ -25,8 +29,11 @@ export interface Call<Endpoint, Route> {
   res: Response;
 }
 
+/** What a handler returns once it has written the contract's response to `res` itself. */
+export const STREAMED = { streamed: true } as const;
+
 type Answer<Endpoint> = Endpoint extends { response: unknown }
-  ? Sent<Endpoint, 'response'> | PreparedJson<Sent<Endpoint, 'response'>>
+  ? Sent<Endpoint, 'response'> | PreparedJson<Sent<Endpoint, 'response'>> | typeof STREAMED
   : unknown;
 
 /** A controller: takes parsed input and returns the contract's response. */

@@ -17,5 +17,5 @@ export const Membership = defineModel<MembershipRow>(
     clubId: required(String),
     userId: nullable(String),
   },
-  [[{ membershipNo: 1 }, { unique: true }]],
+  [[{ membershipNo: 1 }, { unique: true }], [{ clubId: 1, membershipNo: 1, _id: 1 }]],
 );

@@ -1,12 +1,21 @@
 import { type Api, type Endpoint, splitRoute } from '@gym/domain/contracts/endpoint';
 import type { Guard } from '../middleware/guards';
-import type { Call, ClubCaller, Handler, SignedInCaller } from '../middleware/handler';
+import type {
+  Call,
+  ClubCaller,
+  ClubSystemCaller,
+  Handler,
+  SignedInCaller,
+} from '../middleware/handler';
 
 type Guarded<A, Key extends keyof A, Caller> = readonly [Guard<Caller>, Handler<A, Key, Caller>];
 
 /** A handler fits only behind a guard that provides the caller it needs. */
 type Entry<A, Key extends keyof A> =
-  Guarded<A, Key, object> | Guarded<A, Key, SignedInCaller> | Guarded<A, Key, ClubCaller>;
+  | Guarded<A, Key, object>
+  | Guarded<A, Key, SignedInCaller>
+  | Guarded<A, Key, ClubCaller>
+  | Guarded<A, Key, ClubSystemCaller>;
 
 export type AnyCall = Record<keyof Call<unknown, unknown>, unknown>;
 
