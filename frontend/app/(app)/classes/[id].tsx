@@ -1,0 +1,1 @@
+export { ClassDetail as default } from '@/components/classes/ClassDetail';
