@@ -69,9 +69,9 @@ function drawFloor(context: SKRSContext2D, solids: Solid[], camera: Camera): voi
   glow(context, [x, y], [across, down], (alpha) => `rgba(42, 57, 86, ${alpha.toFixed(3)})`);
 }
 
-/** Frames a subject once, so that the camera stays still, and returns what draws it at any phase. */
-export function stage(subject: Subject): (phase: number) => Canvas {
-  const everything = evenPhases(16).flatMap((phase) => solidsOf(sceneAt(subject, phase)));
+/** Fixes a camera that takes in all of `framed`, and returns what draws the subject at any phase. */
+export function stage(subject: Subject, framed = evenPhases(16)): (phase: number) => Canvas {
+  const everything = framed.flatMap((phase) => solidsOf(sceneAt(subject, phase)));
   const camera = framing(everything, subject.view, SAFE_AREA);
   const floor = createCanvas(CLIP.width, CLIP.height).getContext('2d');
   floor.fillStyle = GROUND;
@@ -87,4 +87,10 @@ export function stage(subject: Subject): (phase: number) => Canvas {
     drawScene(context, scene, camera, clipRaster);
     return canvas;
   };
+}
+
+/** Framed on its one pose, so that it reads as a thumbnail. */
+export function drawStill(subject: Subject): Canvas {
+  const { telling } = subject.motion;
+  return stage(subject, [telling])(telling);
 }

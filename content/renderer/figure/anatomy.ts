@@ -62,14 +62,14 @@ export const HAIRLINE: Patches = {
 };
 export const SOLES: Patches = { shoe: [[-30, 40, 180, 62]], toe: [[-30, 40, 180, 72]] };
 
-/** Drawn a little wider than in life, so that each shows from the side. */
+/** Drawn a little wider than in life, so that each shows from the side. A limb's are for the left one. */
 export const MUSCLES: Record<Muscle, Patches> = {
   chest: { torso: eitherSide(31.5, 50, 42, 40.5) },
   back: { torso: [...eitherSide(16, 46, 128, 44), ...eitherSide(34, 55, 152, 27)] },
   shoulders: { upperArm: [[-20, 10.5, 0, ALL_ROUND]] },
   quadriceps: { thigh: [[3, 40, 0, 100]] },
   hamstrings: { thigh: [[9, 40, 180, 104]] },
-  glutes: { torso: eitherSide(-18, 9.5, 120, 60), thigh: [[-20, 9, 180, 140]] },
+  glutes: { torso: eitherSide(-18, 9.5, 120, 60), thigh: [[-20, 10, 135, 100]] },
   biceps: { upperArm: [[9, 27.5, 0, 96]] },
   triceps: { upperArm: [[7, 27.5, 180, 96]] },
   forearms: { forearm: [[2, 21, 0, ALL_ROUND]] },

@@ -2,6 +2,7 @@ import type { Exercise, Muscle } from '@gym/domain/contracts/exercises';
 import {
   ball,
   type Coat,
+  type Patch,
   type Section,
   sectionsAlong,
   softened,
@@ -20,9 +21,18 @@ const FIST = softened([[-6, 0, 0], [-5.8, 2.4, 2.4], [-2, 4.5, 4], [2.5, 4.6, 4]
 // prettier-ignore
 const OPEN_HAND = softened([[-4, 0, 0], [-3.8, 2.4, 2.6], [1, 2.6, 4.4], [8, 1.6, 4.3, -1], [13, 1, 2.6, -1.6], [13.2, 0, 0, -1.6]]);
 
-function coatsOf(part: Part, { muscles, secondaryMuscles }: Highlight): Coat[] {
+const reflected = ([from, to, around, halfWidth]: Patch): Patch => [
+  from,
+  to,
+  (360 - around) % 360,
+  halfWidth,
+];
+
+function coatsOf(part: Part, { muscles, secondaryMuscles }: Highlight, side: number): Coat[] {
   const patchesOf = (list: Muscle[]): Coat['patches'] =>
-    list.flatMap((muscle) => MUSCLES[muscle][part] ?? []);
+    list
+      .flatMap((muscle) => MUSCLES[muscle][part] ?? [])
+      .map((patch) => (side > 0 ? reflected(patch) : patch));
   return [
     { colour: KIT, patches: SHORTS[part] ?? [] },
     { colour: HAIR, patches: HAIRLINE[part] ?? [] },
@@ -56,23 +66,23 @@ function hand({ joint, end, hinge, aim }: Chain): Solid {
 
 /** The figure's skin over a solved skeleton, with its working muscles marked. */
 export function bodyOf(skeleton: Skeleton, highlight: Highlight): Solid[] {
-  const solid = (part: Part, sections: Section[]): Solid => ({
+  const solid = (part: Part, sections: Section[], side = 0): Solid => ({
     sections,
     outline: 'smooth',
     colour: part === 'shoe' || part === 'toe' ? KIT : SKIN,
-    coats: coatsOf(part, highlight),
+    coats: coatsOf(part, highlight, side),
   });
-  const placed = (part: Part, start: v.Vec, axis: v.Vec, front: v.Vec): Solid =>
-    solid(part, sectionsAlong(start, axis, front, shapeOf(part)));
-  const bone = (part: Part, from: v.Vec, to: v.Vec, hinge: v.Vec): Solid => {
+  const placed = (part: Part, start: v.Vec, axis: v.Vec, front: v.Vec, side = 0): Solid =>
+    solid(part, sectionsAlong(start, axis, front, shapeOf(part)), side);
+  const bone = (part: Part, from: v.Vec, to: v.Vec, hinge: v.Vec, side: number): Solid => {
     const axis = v.direction(from, to);
-    return placed(part, from, axis, v.cross(hinge, axis));
+    return placed(part, from, axis, v.cross(hinge, axis), side);
   };
   const arm = (chain: Chain): Solid[] => {
     const hinge = v.scale(chain.hinge, -1);
     return [
-      bone('upperArm', chain.root, chain.joint, hinge),
-      bone('forearm', chain.joint, chain.end, hinge),
+      bone('upperArm', chain.root, chain.joint, hinge, chain.side),
+      bone('forearm', chain.joint, chain.end, hinge, chain.side),
       hand(chain),
     ];
   };
@@ -82,8 +92,8 @@ export function bodyOf(skeleton: Skeleton, highlight: Highlight): Solid[] {
     const { heel, planted } = chain.aim;
     const toes = v.turned(foot, 'right', v.clamp(Math.min(heel, 160 - heel), 0, 80) * planted);
     return [
-      bone('thigh', chain.root, chain.joint, chain.hinge),
-      bone('shin', chain.joint, chain.end, chain.hinge),
+      bone('thigh', chain.root, chain.joint, chain.hinge, chain.side),
+      bone('shin', chain.joint, chain.end, chain.hinge, chain.side),
       placed('shoe', foot.origin, foot.forward, foot.up),
       placed('toe', v.within(foot, [ANKLE_TO_BALL - 1, -5.2, 0]), toes.forward, toes.up),
     ];

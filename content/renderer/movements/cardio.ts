@@ -79,7 +79,7 @@ function onStairs(angle: number): Limb {
 }
 
 const climbing = cycle(1.75, (angle) => ({
-  at: [-7, 128.5, 0],
+  at: [-7, 127, 0],
   lean: 14,
   nod: -8,
   arms: at(28, 146, 30),

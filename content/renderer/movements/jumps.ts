@@ -3,7 +3,7 @@ import { cycle, sequence, shownAt, type Step } from '../figure/motion';
 import { mirrored, type Pose, shifted } from '../figure/pose';
 import { clamp, cos, sin } from '../geometry/vector';
 import { skippingRope } from '../props/bands';
-import { block } from '../props/furniture';
+import { block, mat } from '../props/furniture';
 import { demo } from '../scene';
 import { type Area, inLine, ON_TOES, TALL } from './stances';
 
@@ -201,7 +201,7 @@ const MID_HOP: Pose = {
 
 export const jumps = {
   'box-jump': demo([14], boxJump, block(BOX.x - 20, BOX.x + 34, BOX.height)),
-  'broad-jump': demo([12], broadJump),
+  'broad-jump': demo([12], broadJump, mat(-24, LEAP + 40)),
   'jump-squat': demo(
     [32],
     sequence(
@@ -210,11 +210,12 @@ export const jumps = {
       [0.45, { ...LOADED, at: [-20, 58, 0] }, 'slowing'],
       [0.25, { ...LOADED, at: [-20, 60, 0] }],
     ),
+    mat(-36, 46, 90),
   ),
   burpee: demo(
     [18],
     sequence(
-      2,
+      1,
       [0.5, CROUCHED, 'slowing'],
       [0.2, KICKING, 'speeding'],
       [0.22, PLANK, 'slowing'],
@@ -228,7 +229,7 @@ export const jumps = {
   'jumping-jack': demo([76], jumpingJack),
   'jump-rope': demo([50], skipping, skippingRope),
   'skater-hop': demo(
-    [72],
+    [86],
     sequence(
       1,
       [0.3, MID_HOP, 'speeding'],

@@ -1,5 +1,5 @@
 import { ankleOver, at, foot, near, palm, swung } from '../figure/limbs';
-import { lasting, type Motion, rep, sequence, sweep } from '../figure/motion';
+import { lasting, type Motion, rep, sequence, sweep, shownAt } from '../figure/motion';
 import { mirrored, type Pose } from '../figure/pose';
 import { rod, slab } from '../geometry/solids';
 import { lerp, UP } from '../geometry/vector';
@@ -71,7 +71,7 @@ export const legIsolation = {
   ),
   'seated-leg-curl': demo(
     [20, 6],
-    rep({ ...IN_MACHINE, legs: STRAIGHT }, { legs: swung(78, 2, 108) }),
+    shownAt(0.25, rep({ ...IN_MACHINE, legs: STRAIGHT }, { legs: swung(78, 2, 108) })),
     seatWithBack(IN_MACHINE),
     [roller([33, 76, 0])],
     shinLever('calf'),
@@ -90,18 +90,21 @@ export const legIsolation = {
   ),
   'sliding-leg-curl': demo(
     [14, 12],
-    lasting(
-      3.6,
-      rep(
-        {
-          ...SUPINE,
-          at: [-48, 13, 0],
-          pivot: 48,
-          lean: -113,
-          nod: 40,
-          legs: foot(38, 10, { heel: -20, y: 1.5 }),
-        },
-        { lean: -96, nod: 12, legs: foot(88, 10, { heel: -65, y: 1.5 }) },
+    shownAt(
+      0.2,
+      lasting(
+        3.6,
+        rep(
+          {
+            ...SUPINE,
+            at: [-48, 13, 0],
+            pivot: 48,
+            lean: -113,
+            nod: 40,
+            legs: foot(38, 10, { heel: -20, y: 1.5 }),
+          },
+          { lean: -96, nod: 12, legs: foot(88, 10, { heel: -65, y: 1.5 }) },
+        ),
       ),
     ),
     towelUnderHeels,
@@ -125,7 +128,7 @@ export const legIsolation = {
     [roller([-34, 24, 0], LOAD), ...post([-34, 26, -25], 12), ...post([-34, 26, 25], 12)],
   ),
   'hip-abduction': demo(
-    [50, 14],
+    [64, 14],
     rep({ ...IN_MACHINE, legs: swung(80, 2, 85) }, { legs: swung(80, 40, 85) }),
     seatWithBack(IN_MACHINE),
     kneePads,

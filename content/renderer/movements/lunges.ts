@@ -104,7 +104,11 @@ function stepUp(arms: Arms): Motion {
 }
 
 const WIDE = foot(0, 46, { toeOut: 22, flare: 4 });
-const HALF_KNEELING: Pose = { at: [0, 48.5, 0], arms: ON_HIPS, legs: [SHIN_DOWN, foot(52)] };
+const HALF_KNEELING: Pose = {
+  at: [0, 48.5, 0],
+  arms: [swung(6, 60), ON_HIPS],
+  legs: [SHIN_DOWN, foot(52)],
+};
 
 export const lunges = {
   'split-squat': demo([22], splitSquat(ON_HIPS)),

@@ -77,7 +77,7 @@ export const mobility = {
   'arm-circles': demo([62], armCircles),
   'leg-swings': demo([20], legSwing, sideWall(-66)),
   'single-leg-stand': demo(
-    [48],
+    [26],
     hold(standing({ arms: [swung(10, 90), at(14, 94, 38)], legs: foot(0, 9) }), {
       at: [0, 92.7, -5],
       arms: [swung(38, 90), at(14, 94, 38)],

@@ -1,4 +1,4 @@
-import { at, hanging, near, swung } from '../figure/limbs';
+import { at, hanging, swung } from '../figure/limbs';
 import type { Change } from '../figure/motion';
 import { slab } from '../geometry/solids';
 import { RUBBER } from '../palette';
@@ -98,7 +98,7 @@ export const onFoot = {
     ...onPath(CARRY, { arms: [hanging(0, 12), swung(24, 90)] }, kettlebells('right')),
     view: [46],
   },
-  'heel-to-toe-walk': { ...onPath(TIGHTROPE, { arms: near(4, -28, 72) }), view: [30] },
+  'heel-to-toe-walk': { ...onPath(TIGHTROPE, { arms: swung(62, 90) }), view: [42] },
   'sled-push': demo(
     [14],
     stride(DRIVE, { arms: at(101, 96, 23) }),

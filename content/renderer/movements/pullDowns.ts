@@ -5,7 +5,7 @@ import { rod } from '../geometry/solids';
 import { cos, sin } from '../geometry/vector';
 import { STEEL } from '../palette';
 import { bandFrom, bandUnderOneFoot, towel } from '../props/bands';
-import { cable, weightStack } from '../props/cables';
+import { cable, counterweight } from '../props/cables';
 import { beam, door, fixedBar, mat, post, seat } from '../props/furniture';
 import { kneelingPad, roller } from '../props/machines';
 import { sharedDumbbell, wornBackpack } from '../props/weights';
@@ -86,7 +86,7 @@ export const pullDowns = {
       ...[-17, 17].map((z) => beam([0, BAR_HEIGHT, z], [58, BAR_HEIGHT, z])),
     ],
     kneelingPad(58),
-    weightStack(58, 0, BAR_HEIGHT),
+    counterweight(58, BAR_HEIGHT),
   ),
   'band-assisted-pull-up': demo(
     [40],

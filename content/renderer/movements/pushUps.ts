@@ -1,5 +1,5 @@
 import { at, foot, palm, swung } from '../figure/limbs';
-import { alternating, hold, type Motion, rep } from '../figure/motion';
+import { alternating, hold, type Motion, rep, shownAt } from '../figure/motion';
 import type { Limb, Pose } from '../figure/pose';
 import { UP, type Vec } from '../geometry/vector';
 import { benchAcross, chair, mat, parallelBars, rings, wall } from '../props/furniture';
@@ -8,7 +8,7 @@ import { demo } from '../scene';
 import { type Area, inLine, KNEELING, ON_TOES, piked, standing } from './stances';
 
 function pushUp(hands: Limb, [top, bottom] = [64.5, 24], ankles: Vec = ON_TOES): Motion {
-  return rep(inLine(ankles, top, hands), inLine(ankles, bottom, hands));
+  return shownAt(0.2, rep(inLine(ankles, top, hands), inLine(ankles, bottom, hands)));
 }
 
 const HANDS = palm(120, 26, 0, 38);
@@ -51,17 +51,20 @@ export const pushUps = {
   'incline-push-up': demo([18], pushUp(palm(96, 25, 40.5, 35), [103, 66]), benchAcross(100)),
   'knee-push-up': demo(
     [24, 12],
-    rep(
-      {
-        ...KNEELING,
-        at: [0, 5.5, 0],
-        pivot: -43,
-        lean: 50,
-        nod: -8,
-        arms: palm(74, 26, 0, 38),
-        legs: at(-37, 25, 8, { point: 45 }),
-      },
-      { lean: 77 },
+    shownAt(
+      0.2,
+      rep(
+        {
+          ...KNEELING,
+          at: [0, 5.5, 0],
+          pivot: -43,
+          lean: 50,
+          nod: -8,
+          arms: palm(74, 26, 0, 38),
+          legs: at(-37, 25, 8, { point: 45 }),
+        },
+        { lean: 77 },
+      ),
     ),
     mat(-50, 110),
   ),

@@ -52,10 +52,13 @@ export const raises = {
   ),
   'prone-y-raise': demo(
     [76, 24],
-    armsOnly(
-      { ...PRONE, curl: -8 },
-      near(14, 52, 48, { joint: [-1, 0, 0.4] }),
-      near(-14, 52, 48, { joint: [-1, 0, 0.4] }),
+    shownAt(
+      0.25,
+      armsOnly(
+        { ...PRONE, curl: -8 },
+        near(14, 52, 48, { joint: [-1, 0, 0.4] }),
+        near(-14, 52, 48, { joint: [-1, 0, 0.4] }),
+      ),
     ),
     mat(-108, 110, 110),
   ),

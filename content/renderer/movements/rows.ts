@@ -1,5 +1,5 @@
 import { at, foot, hanging, near, palm } from '../figure/limbs';
-import { type Motion, rep } from '../figure/motion';
+import { type Motion, rep, shownAt } from '../figure/motion';
 import type { Limb, Pose } from '../figure/pose';
 import { slab } from '../geometry/solids';
 import { UP, type Vec } from '../geometry/vector';
@@ -57,14 +57,25 @@ const LEANING_BACK = standing({ at: [0, 8, 0], pivot: -84.9, legs: foot(0, 10) }
 export const rows = {
   'doorway-row': demo(
     [-34],
-    rep({ ...LEANING_BACK, lean: -17, arms: at(18, 120, 31, { flare: 25 }) }, { lean: -3 }),
+    shownAt(
+      0.2,
+      rep({ ...LEANING_BACK, lean: -17, arms: at(18, 120, 31, { flare: 25 }) }, { lean: -3 }),
+    ),
     doorFrame(20),
   ),
   'one-arm-doorway-row': demo(
     [-30],
-    rep(
-      standing({ at: [-30, 72, 0], lean: -6, arms: [at(23, 108, 22), ON_HIPS], legs: foot(8, 13) }),
-      { at: [-8, 82, 0], lean: 4 },
+    shownAt(
+      0.16,
+      rep(
+        standing({
+          at: [-30, 72, 0],
+          lean: -6,
+          arms: [at(23, 108, 22), ON_HIPS],
+          legs: foot(8, 13),
+        }),
+        { at: [-8, 82, 0], lean: 4 },
+      ),
     ),
     doorFrame(26, 27),
   ),

@@ -1,5 +1,5 @@
 import { at, foot, hanging, near, swung } from '../figure/limbs';
-import { type Change, hold, lasting, type Motion, rep, sequence } from '../figure/motion';
+import { type Change, hold, lasting, type Motion, rep, sequence, shownAt } from '../figure/motion';
 import type { Pose } from '../figure/pose';
 import { slab } from '../geometry/solids';
 import { PAD } from '../palette';
@@ -62,13 +62,16 @@ const LEG_PRESS: Pose = {
 export const squats = {
   'sit-to-stand': demo(
     [28],
-    lasting(
-      4,
-      rep(
-        { ...SEATED, at: [-36, 54, 0], arms: CROSSED, legs: foot(0, 13) },
-        { at: [-33, 55, 0], lean: 38, nod: -14 },
-        { at: [-20, 76, 0], lean: 32 },
-        { at: [0, 92.7, 0], lean: 0, nod: 0 },
+    shownAt(
+      0.26,
+      lasting(
+        4,
+        rep(
+          { ...SEATED, at: [-36, 54, 0], arms: CROSSED, legs: foot(0, 13) },
+          { at: [-33, 55, 0], lean: 38, nod: -14 },
+          { at: [-20, 76, 0], lean: 32 },
+          { at: [0, 92.7, 0], lean: 0, nod: 0 },
+        ),
       ),
     ),
     chair(-42),
@@ -92,7 +95,7 @@ export const squats = {
   'dumbbell-thruster': demo(
     [40],
     sequence(
-      0,
+      2,
       [1.1, { ...thrust, ...UPRIGHT }],
       [0.5, thrust, 'speeding'],
       [0.5, { ...thrust, arms: OVERHEAD }, 'slowing'],
@@ -141,13 +144,13 @@ export const squats = {
   'deep-squat-hold': demo(
     [52],
     hold(
-      { ...SQUAT_TOP, arms: hanging(16, 0), legs: foot(0, 20, { toeOut: 26, flare: 28 }) },
+      { ...SQUAT_TOP, arms: hanging(16, 0), legs: foot(0, 21, { toeOut: 28, flare: 34 }) },
       {
         at: [-14, 29, 0],
         lean: 22,
         curl: 12,
         nod: -20,
-        arms: near(27, -4, 2.5, { joint: [0.3, -1, 0.9] }),
+        arms: near(22, 4, 2.5, { joint: [0.4, -1, 0.6] }),
       },
     ),
   ),

@@ -141,9 +141,12 @@ export const trunk = {
   ),
   'cable-crunch': demo(
     [12],
-    rep(
-      { ...KNEELING, at: [-6, 48, 0], lean: 22, arms: near(14, 17, 12, { joint: [1, -1, 0.1] }) },
-      { at: [-10, 47, 0], lean: 44, curl: 68, nod: 10 },
+    shownAt(
+      0.27,
+      rep(
+        { ...KNEELING, at: [-6, 48, 0], lean: 22, arms: near(14, 17, 12, { joint: [1, -1, 0.1] }) },
+        { at: [-10, 47, 0], lean: 44, curl: 68, nod: 10 },
+      ),
     ),
     mat(-70, 66),
     cable([62, 175, 0], [92, 0], 'rope'),

@@ -4,7 +4,7 @@ import type { Canvas } from '@napi-rs/canvas';
 import { buildCatalogue } from '../../catalogue';
 import { clipPath, COACHING_CLIP_ID, coverPath, stillPath } from '../../mediaUrls';
 import { drawCover } from '../drawing/cover';
-import { stage } from '../drawing/stage';
+import { drawStill } from '../drawing/stage';
 import { coaching } from '../movements/coaching';
 import type { Subject } from '../scene';
 import { subjects } from '../subjects';
@@ -37,8 +37,11 @@ export function mediaFiles(): MediaFile[] {
   const programs = buildCatalogue();
   for (const [exerciseId, subject] of subjects) {
     const clip = clipOf(exerciseId, subject);
-    const still = picture(() => stage(subject)(subject.motion.telling), 86);
-    files.push(clip, { ...clip, path: stillPath(exerciseId), write: still });
+    files.push(clip, {
+      path: stillPath(exerciseId),
+      fingerprint: fingerprint(clip.fingerprint),
+      write: picture(() => drawStill(subject), 86),
+    });
 
     for (const { id, goal } of programs.filter(
       (program) => program.coverExerciseId === exerciseId,

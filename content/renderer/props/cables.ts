@@ -9,8 +9,8 @@ import { betweenHands } from './weights';
 const PLATE = 5;
 const STACK_TRAVEL = 30;
 
-function stackAt({ pose }: Skeleton, x: number, z: number, height: number): Solid[] {
-  const rise = (pose.effort ?? 0) * STACK_TRAVEL;
+function stackAt(lifted: number, x: number, z: number, height: number): Solid[] {
+  const rise = lifted * STACK_TRAVEL;
   const plates = Array.from({ length: 9 }, (_, index) => {
     const isLifted = index >= 3;
     const y = 7 + index * PLATE + (isLifted ? rise : 0);
@@ -29,7 +29,13 @@ function stackAt({ pose }: Skeleton, x: number, z: number, height: number): Soli
 export const weightStack =
   (x: number, z = 0, height = 140): Prop =>
   (figure) =>
-    stackAt(figure, x, z, height);
+    stackAt(figure.pose.effort ?? 0, x, z, height);
+
+/** An assisting stack, which sinks as the figure rises. */
+export const counterweight =
+  (x: number, height: number): Prop =>
+  ({ pose }) =>
+    stackAt(1 - (pose.effort ?? 0), x, 0, height);
 
 export const wire = (from: Vec, to: Vec): Solid => rod(from, to, 0.7, STEEL);
 
@@ -69,7 +75,7 @@ export function cable(
 ): Prop {
   const mount: Vec = [x, pulley[1], z];
   return (figure) => [
-    ...stackAt(figure, x, z, Math.max(165, pulley[1])),
+    ...stackAt(figure.pose.effort ?? 0, x, z, Math.max(165, pulley[1])),
     beam(add(mount, [0, 0, -17]), add(mount, [0, 0, 17])),
     beam(mount, pulley),
     disc(pulley, RIGHT, 5, 7, STEEL),
