@@ -93,11 +93,13 @@ test('pounds move by pound plates, also from a weight logged in kg', () => {
   expect(inPounds([lifted(60, [9, 9, 9])])).toBe(130);
 });
 
-test('a hold grows by five seconds, while cardio keeps to the program', () => {
+test('a hold grows by five seconds, while cardio and circuits keep to the program', () => {
   const past = [{ ...lifted(0, []), sets: [{ durationSec: 30 }, { durationSec: 35 }] }];
-  const seconds = (lift) =>
-    suggest(past, { lift, target: { sets: 1, durationSec: 30 } }).sets[0].durationSec;
-  expect([seconds(plank), seconds({ ...plank, pattern: 'cardio' })]).toEqual([35, 30]);
+  const seconds = (lift, group?) =>
+    suggest(past, { lift, target: { sets: 1, durationSec: 30, group } }).sets[0].durationSec;
+  expect([seconds(plank), seconds({ ...plank, pattern: 'cardio' }), seconds(plank, 'A')]).toEqual([
+    35, 30, 30,
+  ]);
 });
 
 test('any history gives valid sets in range, as shown, at most one step above what was lifted', () => {

@@ -8,6 +8,8 @@ export interface Target {
   reps?: number;
   repsMax?: number;
   durationSec?: number;
+  /** Set in a superset or a circuit. */
+  group?: string;
 }
 
 export interface LoadQuestion {
@@ -66,13 +68,14 @@ function firstTime({ target, lift }: LoadQuestion): Suggestion {
   return { sets, why: `No numbers for this one yet. Pick a weight ${spare}.` };
 }
 
-/** Holds grow, up to twice the program's time. Cardio and mobility keep the program's. */
+/** Holds grow, up to twice the program's time. Cardio, mobility and circuits keep the program's. */
 function nextHold(question: LoadQuestion, last: Performance, asked: number): Suggestion {
   const { target, lift, unit, easy } = question;
   const work = workOf(last, lift);
   const weightKg = work.weightKg && loadableIn(unit, lift, work.weightKg);
   const held = Math.min(...work.sets.map((set) => set.durationSec ?? 0));
-  const grows = !easy && held >= asked && lift.pattern !== 'cardio' && lift.pattern !== 'mobility';
+  const paced = target.group || lift.pattern === 'cardio' || lift.pattern === 'mobility';
+  const grows = !easy && !paced && held >= asked;
   const durationSec = grows ? Math.min(held + HOLD_STEP_SEC, asked * 2, MAX_DURATION_SEC) : asked;
   return {
     sets: everySet(target, () => ({ weightKg, durationSec })),

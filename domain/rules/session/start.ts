@@ -33,11 +33,13 @@ function weightRule({ load }: Lift): ExercisePlan['weight'] {
 
 /** An exercise with its suggested sets. It takes `key`, and its sets the keys that follow. */
 export function planExercise(
-  prescribed: DayExercise,
+  asked: DayExercise,
   { library, records, unit, now }: Lifter,
   easy: boolean,
   key: number,
 ): SessionExercise {
+  // A set is counted or timed. Where a creator gave both, the reps decide.
+  const prescribed = asked.reps ? { ...asked, durationSec: undefined } : asked;
   const { load, stepKg, pattern } = library[prescribed.exerciseId ?? ''] ?? unknownLift(prescribed);
   const lift = { load, stepKg, pattern };
   const recordKey = exerciseKey(prescribed.exerciseId, prescribed.name);

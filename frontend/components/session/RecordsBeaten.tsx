@@ -1,4 +1,3 @@
-import type { Mark, RecordKind } from '@gym/domain/contracts/history';
 import type { WeightUnit } from '@gym/domain/contracts/measures';
 import type { SessionLog } from '@gym/domain/contracts/sessionLogs';
 import { type BeatenRecord, recordsBeaten } from '@gym/domain/rules/records';
@@ -8,19 +7,12 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useExerciseRecords } from '@/queries/history';
 import { useUser } from '@/stores/account';
-import { setsText } from '@/utils/setText';
-
-const HEADLINES: Record<RecordKind, string> = {
-  weight: 'Heaviest yet',
-  estimatedMax: 'Strongest set',
-  reps: 'Most reps',
-  duration: 'Longest yet',
-};
+import { openExerciseProgress } from '@/utils/historyLinks';
+import { markText, recordName } from '@/utils/historyText';
 
 function describe({ kind, assisted, mark, previous }: BeatenRecord, unit: WeightUnit): string {
-  const headline = kind === 'weight' && assisted ? 'Least help yet' : HEADLINES[kind];
-  const written = (set: Mark): string => setsText([set], unit);
-  return `${headline}: ${written(mark)}\nBest before: ${written(previous)}`;
+  const [now, before] = [mark, previous].map((each) => markText(kind, each, unit));
+  return `${recordName(kind, assisted)}: ${now} (was ${before})`;
 }
 
 /** One line an exercise, for the weightiest of the records that it beat. */
@@ -39,6 +31,7 @@ export function RecordsBeaten({ log }: { log: SessionLog }): ReactNode {
           accent="warning"
           title={record.name}
           detail={describe(record, weightUnit)}
+          onPress={() => openExerciseProgress(record.key)}
         />
       ))}
     </Section>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, size } from '@/constants/theme';
 import type { SetEditing } from '@/hooks/useSetForm';
 import type { SetField } from '@/utils/setText';
@@ -14,6 +14,13 @@ const KEYPADS: Record<SetField, TextInputProps> = {
 
 /** A weight has more digits than reps, so it gets more of the row. */
 export const FIELD_WIDTHS: Record<SetField, number> = { weightKg: 3, reps: 2, durationSec: 3 };
+
+/** Safari needs the second, later selection. Unlike `selectTextOnFocus`, it spares a quick first digit. */
+function selectAll(input: HTMLInputElement): void {
+  const { value } = input;
+  input.select();
+  setTimeout(() => input.value === value && input.matches(':focus') && input.select());
+}
 
 interface Props {
   field: SetField;
@@ -41,13 +48,14 @@ export function SetInput({ field, label, editing, logged }: Props): ReactNode {
       keyboardAppearance="dark"
       returnKeyType="done"
       autoComplete="off"
-      selectTextOnFocus
+      selectTextOnFocus={Platform.OS !== 'web'}
       maxFontSizeMultiplier={2}
       onChangeText={(text) => {
         onChange(text);
         editing.onType(field, text);
       }}
-      onFocus={() => {
+      onFocus={({ target }) => {
+        if (Platform.OS === 'web') selectAll(target as unknown as HTMLInputElement);
         setFocused(true);
         editing.onFocus();
       }}

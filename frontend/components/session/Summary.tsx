@@ -24,6 +24,7 @@ import { space } from '@/constants/theme';
 import { useEnrolments } from '@/queries/enrolments';
 import { useUser } from '@/stores/account';
 import { useQueuedLogs } from '@/stores/outbox';
+import { openLog } from '@/utils/historyLinks';
 import { weekAndDay } from '@/utils/planWords';
 import { dotted } from '@/utils/words';
 import { RecordsBeaten } from './RecordsBeaten';
@@ -96,7 +97,7 @@ export function Summary({ log }: { log: SessionLog }): ReactNode {
         icon={ClipboardList}
         title="Review your sets"
         detail="See or correct this session"
-        onPress={() => router.push(`/history/${log.id}`)}
+        onPress={() => openLog(log.id)}
       />
     </Screen>
   );
