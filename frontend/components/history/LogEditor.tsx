@@ -24,7 +24,7 @@ import { ExerciseFields } from './ExerciseFields';
 
 const header = <PageHeader title="Edit session" fallback="/history" />;
 
-export function LogForm({ log }: { log: AnyLog }): ReactNode {
+function LogForm({ log }: { log: AnyLog }): ReactNode {
   // A refresh in the background must not move the rows under the member's fingers.
   const [opened] = useState(log);
   const reader = { unit: useUser().weightUnit, zone: phoneZone(), today: useToday() };

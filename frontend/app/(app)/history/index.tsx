@@ -1,5 +1,1 @@
-import { loadLater } from '@/components/shell/loadLater';
-
-export default loadLater(
-  async () => (await import('@/components/history/HistoryScreen')).HistoryScreen,
-);
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

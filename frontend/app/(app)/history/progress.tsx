@@ -1,5 +1,1 @@
-import { loadLater } from '@/components/shell/loadLater';
-
-export default loadLater(
-  async () => (await import('@/components/history/ExerciseProgress')).ExerciseProgress,
-);
+export { ExerciseProgress as default } from '@/components/history/ExerciseProgress';

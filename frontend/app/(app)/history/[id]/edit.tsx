@@ -1,3 +1,1 @@
-import { loadLater } from '@/components/shell/loadLater';
-
-export default loadLater(async () => (await import('@/components/history/LogEditor')).LogEditor);
+export { LogEditor as default } from '@/components/history/LogEditor';

@@ -1,3 +1,1 @@
-import { loadLater } from '@/components/shell/loadLater';
-
-export default loadLater(async () => (await import('@/components/history/LogScreen')).LogScreen);
+export { LogScreen as default } from '@/components/history/LogScreen';
