@@ -86,7 +86,7 @@ test("Midnight: Sunday 23:45 to 00:20 is one 35-minute log, and counts though th
   await member.post('/plan-slots', { weekStart: '2027-01-04', weekday: 6, programDayId: day.id });
   const page = await openApp(member, '/', { timezoneId: 'Europe/Paris' });
   await page.clock.setFixedTime(start);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText("Today's plan")).toBeVisible();
   await button(page, 'Start').click();
   await button(page, 'Log all sets').click();

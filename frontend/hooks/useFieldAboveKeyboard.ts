@@ -1,7 +1,7 @@
 import { type RefObject, useEffect } from 'react';
 import { Platform, type ScrollView, TextInput, type View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useRoom } from './useRoom';
+import { useKeyboardOpen } from './useKeyboardOpen';
 
 /**
  * Scrolls the focused field into what the keyboard and a sticky footer leave of the page.
@@ -12,7 +12,7 @@ export function useFieldAboveKeyboard(
   top: RefObject<View | null>,
   enabled: boolean,
 ): void {
-  const typing = useRoom() === 'typing' && enabled;
+  const typing = useKeyboardOpen() && enabled;
   useEffect(() => {
     if (!typing) return;
     if (Platform.OS === 'web')

@@ -8,18 +8,21 @@ import {
 import { moveOn } from '@gym/domain/rules/session/order';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { radius, size } from '@/constants/theme';
-import { useRoom } from '@/hooks/useRoom';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import type { SessionEnding } from '@/hooks/useSessionEnding';
 import { useEditSession } from '@/stores/session';
 import { Countdown } from './Countdown';
 import { LastSetBar } from './LastSetBar';
 import { mainButton, SetButtons } from './SetButtons';
 import { Steppers } from './Steppers';
+
+/** Past this share of the height, as with large text, the steppers give way to the rows. */
+const MOST_OF_SCREEN = 0.4;
 
 interface Props {
   session: Session;
@@ -30,7 +33,9 @@ interface Props {
 /** All that a set needs, under one thumb. The main button keeps its corner from first set to "Complete". */
 export function Dock({ session, ending, onOverview }: Props): ReactNode {
   const edit = useEditSession();
-  const room = useRoom();
+  const typing = useKeyboardOpen();
+  const { height } = useWindowDimensions();
+  const [crowdedAt, setCrowdedAt] = useState<number>();
   const exercise = currentExercise(session);
   const set = nextSet(session);
 
@@ -54,9 +59,14 @@ export function Dock({ session, ending, onOverview }: Props): ReactNode {
     />
   );
   return (
-    <>
-      {room !== 'typing' && <LastSetBar session={session} />}
-      {room === 'tall' && set && <Steppers set={set} plan={exercise.plan} />}
+    <Stack
+      gap="sm"
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > height * MOST_OF_SCREEN && setCrowdedAt(height)
+      }
+    >
+      {!typing && <LastSetBar session={session} />}
+      {!typing && crowdedAt !== height && set && <Steppers set={set} plan={exercise.plan} />}
       <Stack row wrap gap="sm" align="stretch">
         <IconButton
           icon={ListChecks}
@@ -66,7 +76,7 @@ export function Dock({ session, ending, onOverview }: Props): ReactNode {
         />
         {set ? <SetButtons exercise={exercise} set={set} /> : onward}
       </Stack>
-    </>
+    </Stack>
   );
 }
 

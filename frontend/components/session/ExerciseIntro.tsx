@@ -1,5 +1,6 @@
 import type { Session, SessionExercise } from '@gym/domain/rules/session/model';
-import { groupOf } from '@gym/domain/rules/session/order';
+import { exerciseAfter, groupOf } from '@gym/domain/rules/session/order';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
@@ -31,6 +32,7 @@ export function ExerciseIntro({
   const { prescribed, lastTime, why } = exercise.plan;
   const place = `Exercise ${session.exercises.indexOf(exercise) + 1} of ${session.exercises.length}`;
   const group = groupName(session, exercise);
+  const then = group ? exerciseAfter(session, exercise.key) : undefined;
   return (
     <Stack gap="sm">
       <Stack gap={0}>
@@ -45,6 +47,9 @@ export function ExerciseIntro({
         <Tag icon={Target} label={prescription(prescribed)} />
         {!!prescribed.restSec && (
           <Tag icon={Timer} label={`${spokenDuration(prescribed.restSec)} rest`} />
+        )}
+        {then && then !== exercise && (
+          <Tag icon={Repeat} label={`Then: ${then.plan.prescribed.name}`} />
         )}
       </Stack>
       {(lastTime.length > 0 || !!why) && (

@@ -11,6 +11,7 @@ import { useSession } from '@/stores/session';
 import { renderSignedIn, sam } from '@/testing/renderSignedIn';
 import { Logger } from './Logger';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 4 },
   SchedulableTriggerInputTypes: { DATE: 'date' },

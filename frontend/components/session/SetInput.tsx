@@ -54,8 +54,8 @@ export function SetInput({ field, label, editing, logged }: Props): ReactNode {
         onChange(text);
         editing.onType(field, text);
       }}
-      onFocus={({ target }) => {
-        if (Platform.OS === 'web') selectAll(target as unknown as HTMLInputElement);
+      onFocus={(event) => {
+        if (Platform.OS === 'web') selectAll(event.target as unknown as HTMLInputElement);
         setFocused(true);
         editing.onFocus();
       }}

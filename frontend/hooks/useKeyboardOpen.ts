@@ -4,9 +4,8 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 /** A browser reports no keyboard, but its window may shrink below this. */
 const SHORT_HEIGHT = 440;
 
-/** How much height a screen has to spend, at the member's text size. */
-export function useRoom(): 'typing' | 'short' | 'tall' {
-  const { height, fontScale } = useWindowDimensions();
+export function useKeyboardOpen(): boolean {
+  const { height } = useWindowDimensions();
   const [keyboardOpen, setKeyboardOpen] = useState(false);
   useEffect(() => {
     const listeners = [
@@ -15,6 +14,5 @@ export function useRoom(): 'typing' | 'short' | 'tall' {
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
-  if (keyboardOpen || height < SHORT_HEIGHT) return 'typing';
-  return height / fontScale < SHORT_HEIGHT ? 'short' : 'tall';
+  return keyboardOpen || height < SHORT_HEIGHT;
 }
