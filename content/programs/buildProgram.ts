@@ -15,10 +15,9 @@ export type BuiltInProgram = Omit<Program, 'followerCount' | 'published'> & {
 };
 
 export function equipmentFor(days: readonly ProgramDay[]): Equipment[] {
-  const needed = new Set<Equipment>();
-  for (const line of days.flatMap((day) => day.exercises)) {
-    for (const item of exerciseOf(line).equipment) needed.add(item);
-  }
+  const ids = new Set<string | undefined>();
+  for (const day of days) for (const line of day.exercises) ids.add(line.exerciseId);
+  const needed = new Set([...ids].flatMap((exerciseId) => exerciseOf({ exerciseId }).equipment));
   return Equipment.options.filter((item) => needed.has(item));
 }
 

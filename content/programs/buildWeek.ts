@@ -1,29 +1,28 @@
 import type { DayExercise, ProgramDay } from '@gym/domain/contracts/programs';
 import { along, type Week } from './calendar';
+import { lineOf } from './line';
 import { type Edition, type Family, type Move, type Session, sessionsOf } from './notation';
 import { effortNote, repsFor, type Rung, rungOf, SCHEMES } from './progression';
 import { isMultiJoint, usualRestSec } from './rest';
 import { EASY_CARDIO_SHARE, type SetCounter, setCounter } from './setCounter';
 import { walkingNote } from './walking';
-import { lineFor, warmUpFor } from './warmUp';
+import { warmUpFor } from './warmUp';
 
 const MAIN_LIFTS_A_DAY = 2;
 const REST_STEP_SEC = 15;
 /** From here on an effort is counted in whole minutes, and an easy week shortens it. */
 const LONG_EFFORT_SEC = 300;
 
-function doseOf(
-  move: Move,
-  rung: Rung,
-  isMainLift: boolean,
-  week: Week,
-): Pick<DayExercise, 'reps' | 'repsMax' | 'durationSec'> {
+function doseOf(move: Move, rung: Rung, isMainLift: boolean, week: Week): Partial<DayExercise> {
   if (move.reps) {
     const [reps, repsMax] = repsFor(move.reps, rung, isMainLift, week);
     return repsMax > reps ? { reps, repsMax } : { reps };
   }
   const seconds = move.seconds ?? 0;
-  if (along(seconds, 0) < LONG_EFFORT_SEC) return { durationSec: along(seconds, rung.progress, 5) };
+  if (along(seconds, 0) < LONG_EFFORT_SEC) {
+    const stepSec = along(seconds, 1) < 120 ? 5 : 15;
+    return { durationSec: along(seconds, rung.progress, stepSec) };
+  }
   const minutes = (along(seconds, week.progress) / 60) * (week.easy ? EASY_CARDIO_SHARE : 1);
   return { durationSec: Math.round(minutes) * 60 };
 }
@@ -35,16 +34,12 @@ function changeNote({ exercise, replaces }: Rung): string | undefined {
     : 'New this week: start light.';
 }
 
-function withNotes(line: DayExercise, ...notes: (string | false | undefined)[]): DayExercise {
-  const note = [line.note, ...notes].filter(Boolean).join(' ');
-  return note ? { ...line, note } : line;
-}
-
 function buildSession(
   session: Session,
   family: Family,
   week: Week,
   countSets: SetCounter,
+  reminder: string | false,
 ): DayExercise[] {
   const work = session.blocks.flatMap((block) => {
     const sets = countSets(block);
@@ -61,15 +56,13 @@ function buildSession(
     const isMainLift = mainLifts.includes(item);
     const dose = doseOf(move, rung, isMainLift, week);
     const statedRest = (move === block.moves.at(-1) && block.roundRestSec) || block.restSec;
-    const restSec =
+    dose.sets = sets;
+    dose.restSec =
       statedRest === undefined
         ? usualRestSec(rung.exercise, dose.repsMax ?? dose.reps ?? Infinity, isMainLift, week)
         : along(statedRest, week.progress, REST_STEP_SEC);
-    const group = groups.includes(block) && {
-      group: String.fromCharCode(65 + groups.indexOf(block)),
-    };
-    return withNotes(
-      { ...lineFor(rung.exercise), sets, ...dose, restSec, ...group },
+    if (groups.includes(block)) dose.group = String.fromCharCode(65 + groups.indexOf(block));
+    return lineOf(rung.exercise, dose, [
       isMainLift &&
         (item === mainLifts[0] || rung.exercise.load === 'barbell') &&
         'Work up with lighter sets first.',
@@ -77,15 +70,10 @@ function buildSession(
       changeNote(rung),
       isMainLift && !week.easy && SCHEMES[week.progression].mainLiftNote?.(week),
       item === lifts[0] && effortNote(week),
-    );
+    ]);
   });
-  return [
-    ...warmUpFor(
-      work.map(({ rung }) => rung.exercise),
-      family,
-    ),
-    ...lines,
-  ];
+  const exercises = work.map(({ rung }) => rung.exercise);
+  return [...warmUpFor(exercises, family, reminder), ...lines];
 }
 
 export function buildWeek(family: Family, edition: Edition, week: Week): ProgramDay[] {
@@ -98,8 +86,12 @@ export function buildWeek(family: Family, edition: Edition, week: Week): Program
     day: index + 1,
     title: session.title,
     ...(week.easy && { easy: true }),
-    exercises: buildSession(session, family, week, countSets).map((line, position) =>
-      index === 0 && position === 0 ? withNotes(line, walking > 0 && walkingNote(walking)) : line,
+    exercises: buildSession(
+      session,
+      family,
+      week,
+      countSets,
+      index === 0 && walking > 0 && walkingNote(walking),
     ),
   }));
 }

@@ -1,6 +1,7 @@
 import type { Exercise } from '@gym/domain/contracts/exercises';
 import type { DayExercise } from '@gym/domain/contracts/programs';
 import { exerciseById, type ExerciseId } from '../exercises/library';
+import { lineOf, type Notes } from './line';
 import type { Family } from './notation';
 import { isMultiJoint } from './rest';
 
@@ -28,26 +29,17 @@ const CARDIO_LEAD_IN_SEC = { beginner: 180, intermediate: 300, advanced: 300 };
 const DRILL_SEC = 30;
 const LEG_MUSCLES = ['quadriceps', 'hamstrings', 'glutes'];
 
-export function lineFor({ id, name, perSide, videoUrl }: Exercise): DayExercise {
-  return { name, exerciseId: id, videoUrl, ...(perSide && { perSide }) };
-}
-
-function warmUpLine(id: ExerciseId, durationSec: number, note?: string): DayExercise {
-  return {
-    ...lineFor(exerciseById[id]),
-    sets: 1,
-    durationSec,
-    warmUp: true,
-    ...(note && { note }),
-  };
+function warmUpLine(id: ExerciseId, durationSec: number, notes: Notes = []): DayExercise {
+  return lineOf(exerciseById[id], { sets: 1, durationSec, warmUp: true }, notes);
 }
 
 /** A few easy minutes, then a drill for each half of the body that the session lifts with. */
 export function warmUpFor(
   work: readonly Exercise[],
   { level, location, warmUpOn }: Family,
+  reminder: string | false,
 ): DayExercise[] {
-  const gently = 'Start gently and build until you feel warm.';
+  const gently = ['Start gently and build until you feel warm.', reminder];
   const lifts = work.filter(isMultiJoint);
   if (lifts.length === 0) {
     const leadIn = EASES_INTO[work[0]?.id ?? ''];

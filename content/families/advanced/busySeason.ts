@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const busySeason: Family = {
   id: 'busy-season',
@@ -39,12 +40,8 @@ export const busySeason: Family = {
         ),
         sat: day(
           'Rowing intervals',
-          rounds(
-            [6, 8],
-            { restSec: 90 },
-            timed('rower-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 8, 'Ease off and let your breathing settle.'),
+          rounds([6, 8], { restSec: 90 }, timed('rower-intervals', 60, NOTES.hardEffort)),
+          steady('rower', 8, NOTES.coolDown),
         ),
       },
     },
@@ -109,12 +106,8 @@ export const busySeason: Family = {
         ),
         sun: day(
           'Bike intervals',
-          rounds(
-            [8, 10],
-            { restSec: 80 },
-            timed('bike-intervals', 40, 'About 8 out of 10 for effort.'),
-          ),
-          steady('bike', 8, 'Ease off and let your breathing settle.'),
+          rounds([8, 10], { restSec: 80 }, timed('bike-intervals', 40, NOTES.hardEffort)),
+          steady('bike', 8, NOTES.coolDown),
         ),
       },
     },
@@ -143,10 +136,7 @@ export const busySeason: Family = {
           ),
           hold('side-plank', 2, [30, 35]),
         ),
-        wed: day(
-          'Easy jog',
-          steady('treadmill-run', [25, 27], 'Easy pace: you should be able to chat.'),
-        ),
+        wed: day('Easy jog', steady('treadmill-run', [25, 27], NOTES.easyPace)),
         fri: day(
           'Pairs B',
           rounds(
@@ -166,12 +156,8 @@ export const busySeason: Family = {
         sun: day(
           'Jog with efforts',
           steady('treadmill-run', 12),
-          rounds(
-            [5, 6],
-            { restSec: 60 },
-            timed('treadmill-intervals', 60, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('treadmill-run', 4, 'Ease off and let your breathing settle.'),
+          rounds([5, 6], { restSec: 60 }, timed('treadmill-intervals', 60, NOTES.firmEffort)),
+          steady('treadmill-run', 4, NOTES.coolDown),
         ),
       },
     },
@@ -191,12 +177,8 @@ export const busySeason: Family = {
         ),
         thu: day(
           'Quick intervals',
-          rounds(
-            [8, 10],
-            { restSec: 75 },
-            timed('rower-intervals', 45, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 8, 'Ease off and let your breathing settle.'),
+          rounds([8, 10], { restSec: 75 }, timed('rower-intervals', 45, NOTES.hardEffort)),
+          steady('rower', 8, NOTES.coolDown),
         ),
         sat: day(
           'The long lift',
@@ -208,10 +190,7 @@ export const busySeason: Family = {
           lift('lying-leg-curl', 3, [10, 15]),
           hold('farmers-carry', 3, [40, 60]),
         ),
-        sun: day(
-          'The long jog',
-          steady('treadmill-run', [40, 60], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('The long jog', steady('treadmill-run', [40, 60], NOTES.easyPace)),
       },
     },
   ],

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const calisthenicsSkills: Family = {
   id: 'calisthenics-skills',
@@ -23,31 +24,31 @@ export const calisthenicsSkills: Family = {
       week: {
         mon: day(
           'Handstand and push',
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
-          lift(['pike-push-up', 'wall-handstand-push-up'], [3, 4], [5, 9]),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
+          lift(['pike-push-up', 'wall-handstand-push-up'], [3, 4], [5, 10]),
           lift('pull-up', [3, 4], [6, 12]),
           lift('decline-push-up', 3, [8, 15]),
           lift('table-row', 3, [8, 15]),
         ),
         tue: day(
           'L-sit and legs',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
-          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 9]),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
+          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 10]),
           lift('single-leg-hip-thrust', 3, [10, 15]),
           lift('cossack-squat', 2, [8, 12]),
           lift('sliding-leg-curl', 2, [8, 15]),
         ),
         thu: day(
           'Crow and pull',
-          hold('crow-hold', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
+          hold('crow-hold', 3, [10, 20], NOTES.stayFresh),
           lift('chin-up', 3, [6, 12]),
-          lift(['diamond-push-up', 'archer-push-up'], [3, 4], [5, 9]),
+          lift(['diamond-push-up', 'archer-push-up'], [3, 4], [5, 10]),
           lift('table-row', 2, [8, 15]),
           hold('hollow-hold', 3, [30, 45]),
         ),
         fri: day(
           'L-sit and hinge',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
           lift('bulgarian-split-squat', [3, 4], [10, 15]),
           lift('single-leg-deadlift', 2, [10, 15]),
           lift('single-leg-calf-raise', 3, [12, 22]),
@@ -65,37 +66,32 @@ export const calisthenicsSkills: Family = {
       week: {
         mon: day(
           'Handstand and press',
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
-          lift(['pike-push-up', 'wall-handstand-push-up'], 3, [5, 9]),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
+          lift(['pike-push-up', 'wall-handstand-push-up'], 3, [5, 10]),
           lift('table-row', [3, 4], [8, 15]),
           lift('push-up', 3, [12, 22]),
           hold('wall-slide', 1, [40, 60]),
         ),
         tue: day(
           'Handstand and legs',
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
-          lift('split-squat', 3, [10, 15], 'Take three seconds to lower.'),
-          lift(
-            'single-leg-glute-bridge',
-            2,
-            [10, 15],
-            'Pause for two seconds at the hardest point.',
-          ),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
+          lift('split-squat', 3, [10, 15], NOTES.lowerSlowly),
+          lift('single-leg-glute-bridge', 2, [10, 15], NOTES.pause),
           lift('lateral-lunge', 3, [10, 15]),
           lift('plank-shoulder-tap', 3, [8, 12]),
         ),
         thu: day(
           'Crow and push',
-          hold('crow-hold', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
+          hold('crow-hold', 3, [10, 20], NOTES.stayFresh),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
           lift('diamond-push-up', [3, 4], [8, 15]),
           lift('one-arm-doorway-row', [3, 4], [10, 15]),
           lift('table-row', 3, [8, 15]),
         ),
         fri: day(
           'Handstand and pistols',
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
-          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 9]),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
+          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 10]),
           lift('single-leg-deadlift', 3, [10, 15]),
           lift('sliding-leg-curl', 2, [8, 15]),
           hold('side-plank', 3, [30, 45]),
@@ -114,7 +110,7 @@ export const calisthenicsSkills: Family = {
         mon: day(
           'Single-leg squats',
           hold('single-leg-stand', 3, [15, 30]),
-          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 9]),
+          lift(['single-leg-chair-squat', 'pistol-squat'], [3, 4], [5, 10]),
           lift('push-up', [3, 4], [12, 22]),
           lift('pull-up', [3, 4], [6, 12]),
           lift('single-leg-glute-bridge', 2, [10, 15]),
@@ -131,12 +127,7 @@ export const calisthenicsSkills: Family = {
         ),
         fri: day(
           'Slow lowering',
-          lift(
-            ['single-leg-chair-squat', 'pistol-squat'],
-            4,
-            [5, 9],
-            'Take three seconds to lower.',
-          ),
+          lift(['single-leg-chair-squat', 'pistol-squat'], 4, [5, 10], NOTES.lowerSlowly),
           lift('decline-push-up', [3, 4], [8, 15]),
           lift('table-row', 4, [8, 15]),
           lift('single-leg-deadlift', 2, [10, 15]),
@@ -167,8 +158,8 @@ export const calisthenicsSkills: Family = {
       week: {
         mon: day(
           'Ring support and dips',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
-          lift(['ring-push-up', 'ring-dip'], [3, 4], [5, 9]),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
+          lift(['ring-push-up', 'ring-dip'], [3, 4], [5, 10]),
           lift('pull-up', 4, [6, 12]),
           lift('ring-row', 2, [8, 15]),
           lift('prone-y-raise', 2, [10, 16]),
@@ -183,7 +174,7 @@ export const calisthenicsSkills: Family = {
         ),
         thu: day(
           'Handstand and rows',
-          hold('wall-handstand', 3, [20, 45], 'Practise fresh, and come down before you shake.'),
+          hold('wall-handstand', 3, [20, 45], NOTES.stayFresh),
           lift('wall-handstand-push-up', 4, [5, 9]),
           lift('ring-row', 3, [8, 15]),
           lift('ring-push-up', 3, [8, 15]),
@@ -196,10 +187,7 @@ export const calisthenicsSkills: Family = {
           lift('sliding-leg-curl', 2, [8, 15]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
-        sun: day(
-          'Easy run',
-          steady('easy-run', [30, 45], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Easy run', steady('easy-run', [30, 45], NOTES.easyPace)),
       },
     },
     {
@@ -213,7 +201,7 @@ export const calisthenicsSkills: Family = {
       week: {
         mon: day(
           'L-sit and push',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
           lift('diamond-push-up', [3, 4], [8, 15]),
           lift('chin-up', [3, 4], [6, 12]),
           lift('reverse-lunge', 3, [10, 15]),
@@ -222,7 +210,7 @@ export const calisthenicsSkills: Family = {
         ),
         wed: day(
           'L-sit and hinge',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
           lift('pike-push-up', [3, 4], [8, 15]),
           lift('table-row', 4, [8, 15]),
           lift('single-leg-hip-thrust', 3, [10, 15]),
@@ -231,7 +219,7 @@ export const calisthenicsSkills: Family = {
         ),
         fri: day(
           'L-sit and legs',
-          hold('l-sit', 3, [10, 20], 'Practise fresh, and come down before you shake.'),
+          hold('l-sit', 3, [10, 20], NOTES.stayFresh),
           lift('archer-push-up', [3, 4], [5, 9]),
           lift('pull-up', [3, 4], [6, 12]),
           lift('bulgarian-split-squat', 3, [10, 15]),

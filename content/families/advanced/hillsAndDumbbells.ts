@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const hillsAndDumbbells: Family = {
   id: 'hills-and-dumbbells',
@@ -31,8 +32,8 @@ export const hillsAndDumbbells: Family = {
         ),
         tue: day(
           'Hill repeats',
-          rounds([6, 10], { restSec: 120 }, timed('hill-run', 60, 'About 8 out of 10 for effort.')),
-          steady('easy-run', 12, 'Ease off and let your breathing settle.'),
+          rounds([6, 10], { restSec: 120 }, timed('hill-run', 60, NOTES.hardEffort)),
+          steady('easy-run', 12, NOTES.coolDown),
         ),
         wed: day(
           'Hinge and overhead',
@@ -44,12 +45,8 @@ export const hillsAndDumbbells: Family = {
         ),
         thu: day(
           'Tempo run',
-          rounds(
-            3,
-            { restSec: 120 },
-            timed('tempo-run', [300, 480], 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('easy-run', 10, 'Ease off and let your breathing settle.'),
+          rounds(3, { restSec: 120 }, timed('tempo-run', [300, 480], NOTES.firmEffort)),
+          steady('easy-run', 10, NOTES.coolDown),
         ),
         fri: day(
           'Lunge and row',
@@ -59,10 +56,7 @@ export const hillsAndDumbbells: Family = {
           lift('sliding-leg-curl', 3, [8, 15]),
           hold('hollow-hold', 3, [30, 45]),
         ),
-        sun: day(
-          'Long easy run',
-          steady('easy-run', [45, 68], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long easy run', steady('easy-run', [45, 68], NOTES.easyPace)),
       },
     },
     {
@@ -79,7 +73,7 @@ export const hillsAndDumbbells: Family = {
           lift('dumbbell-floor-press', [3, 4], [6, 12]),
           lift('dumbbell-bent-over-row', 3, [8, 12]),
           lift('dumbbell-glute-bridge', 3, [8, 12]),
-          steady('easy-run', [18, 25], 'Easy pace: you should be able to chat.'),
+          steady('easy-run', [18, 25], NOTES.easyPace),
         ),
         wed: day(
           'Lift, then climb',
@@ -87,7 +81,7 @@ export const hillsAndDumbbells: Family = {
           lift('one-arm-dumbbell-row', [3, 4], [8, 12]),
           lift('push-up', 3, [12, 22]),
           lift('dumbbell-split-squat', 2, [8, 12]),
-          rounds([5, 7], { restSec: 105 }, timed('hill-run', 45, 'About 8 out of 10 for effort.')),
+          rounds([5, 7], { restSec: 105 }, timed('hill-run', 45, NOTES.hardEffort)),
         ),
         fri: day(
           'Lift, then run steady',
@@ -98,10 +92,7 @@ export const hillsAndDumbbells: Family = {
           hold('plank', 3, [40, 60]),
           steady('easy-run', [15, 22]),
         ),
-        sun: day(
-          'Long easy run',
-          steady('easy-run', [45, 65], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long easy run', steady('easy-run', [45, 65], NOTES.easyPace)),
       },
     },
     {
@@ -122,12 +113,8 @@ export const hillsAndDumbbells: Family = {
         ),
         tue: day(
           'Long hill repeats',
-          rounds(
-            [4, 6],
-            { restSec: 180 },
-            timed('hill-run', 120, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('easy-run', 10, 'Ease off and let your breathing settle.'),
+          rounds([4, 6], { restSec: 180 }, timed('hill-run', 120, NOTES.firmEffort)),
+          steady('easy-run', 10, NOTES.coolDown),
         ),
         thu: day(
           'Split squats and rows',
@@ -145,14 +132,7 @@ export const hillsAndDumbbells: Family = {
           lift('dumbbell-bent-over-row', [3, 4], [8, 12]),
           hold('side-plank', 3, [30, 45]),
         ),
-        sun: day(
-          'Long pack walk',
-          steady(
-            'pack-walk',
-            [45, 68],
-            'Carry about a tenth of your body weight at first, and add a kilo when a walk feels easy.',
-          ),
-        ),
+        sun: day('Long pack walk', steady('pack-walk', [45, 68], NOTES.packWeight)),
       },
     },
     {
@@ -172,10 +152,7 @@ export const hillsAndDumbbells: Family = {
           lift('sliding-leg-curl', 3, [8, 15]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
-        tue: day(
-          'Easy run',
-          steady('easy-run', [30, 45], 'Easy pace: you should be able to chat.'),
-        ),
+        tue: day('Easy run', steady('easy-run', [30, 45], NOTES.easyPace)),
         wed: day(
           'Heavy hinge and press',
           lift('dumbbell-romanian-deadlift', 3, [6, 10]),
@@ -191,10 +168,7 @@ export const hillsAndDumbbells: Family = {
           lift('goblet-squat', 3, [8, 12]),
           lift('rear-delt-fly', 3, [10, 15]),
         ),
-        sat: day(
-          'Long easy run',
-          steady('easy-run', [45, 65], 'Easy pace: you should be able to chat.'),
-        ),
+        sat: day('Long easy run', steady('easy-run', [45, 65], NOTES.easyPace)),
       },
     },
     {
@@ -208,7 +182,7 @@ export const hillsAndDumbbells: Family = {
       week: {
         mon: day(
           'Jumps and pairs',
-          lift('broad-jump', 3, [5, 5], 'Make every rep fast, and stop if you slow down.'),
+          lift('broad-jump', 3, [5, 5], NOTES.fastReps),
           rounds(
             2,
             { restSec: 30, roundRestSec: [90, 60] },
@@ -225,8 +199,8 @@ export const hillsAndDumbbells: Family = {
         ),
         tue: day(
           'Fast repeats',
-          rounds([8, 10], { restSec: 90 }, timed('tempo-run', 45, 'About 8 out of 10 for effort.')),
-          steady('easy-run', 10, 'Ease off and let your breathing settle.'),
+          rounds([8, 10], { restSec: 90 }, timed('tempo-run', 45, NOTES.hardEffort)),
+          steady('easy-run', 10, NOTES.coolDown),
         ),
         thu: day(
           'Thrusters and pairs',
@@ -246,8 +220,8 @@ export const hillsAndDumbbells: Family = {
         ),
         fri: day(
           'Short hills',
-          rounds([8, 10], { restSec: 105 }, timed('hill-run', 30, 'About 8 out of 10 for effort.')),
-          steady('easy-run', 10, 'Ease off and let your breathing settle.'),
+          rounds([8, 10], { restSec: 105 }, timed('hill-run', 30, NOTES.hardEffort)),
+          steady('easy-run', 10, NOTES.coolDown),
         ),
         sun: day(
           'Lunges and pairs',

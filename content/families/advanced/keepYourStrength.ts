@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, steady } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const keepYourStrength: Family = {
   id: 'keep-your-strength',
@@ -108,10 +109,7 @@ export const keepYourStrength: Family = {
           lift('machine-row', 4, [8, 12]),
           lift('seated-leg-curl', 3, [10, 15]),
         ),
-        tue: day(
-          'Easy cross-trainer',
-          steady('elliptical', [35, 40], 'Easy pace: you should be able to chat.'),
-        ),
+        tue: day('Easy cross-trainer', steady('elliptical', [35, 40], NOTES.easyPace)),
         wed: day(
           'Bench and pulldown',
           lift('bench-press', 4, [5, 8]),
@@ -126,10 +124,7 @@ export const keepYourStrength: Family = {
           lift('chest-supported-row', 4, [8, 12]),
           lift('lying-leg-curl', 3, [10, 15]),
         ),
-        sat: day(
-          'Easy walk',
-          steady('treadmill-walk', [40, 46], 'Easy pace: you should be able to chat.'),
-        ),
+        sat: day('Easy walk', steady('treadmill-walk', [40, 46], NOTES.easyPace)),
       },
     },
     {
@@ -184,7 +179,7 @@ export const keepYourStrength: Family = {
           lift('lying-leg-curl', 3, [10, 15]),
           hold('hollow-hold', 3, [30, 45]),
         ),
-        tue: day('Easy row', steady('rower', [30, 42], 'Easy pace: you should be able to chat.')),
+        tue: day('Easy row', steady('rower', [30, 42], NOTES.easyPace)),
         wed: day(
           'Trap bar and press',
           lift('trap-bar-deadlift', 4, [5, 8]),
@@ -193,7 +188,7 @@ export const keepYourStrength: Family = {
           lift('dip', 3, [8, 15]),
           hold('farmers-carry', 3, [40, 60]),
         ),
-        thu: day('Easy ride', steady('bike', [35, 50], 'Easy pace: you should be able to chat.')),
+        thu: day('Easy ride', steady('bike', [35, 50], NOTES.easyPace)),
         fri: day(
           'Incline and hip thrust',
           lift('incline-bench-press', 3, [5, 8]),

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const loadedHiking: Family = {
   id: 'loaded-hiking',
@@ -30,14 +31,7 @@ export const loadedHiking: Family = {
           lift('single-leg-calf-raise', 3, [12, 22]),
           hold('side-plank', 3, [30, 45]),
         ),
-        wed: day(
-          'Midweek pack walk',
-          steady(
-            'pack-walk',
-            [35, 50],
-            'Carry about a tenth of your body weight at first, and add a kilo when a walk feels easy.',
-          ),
-        ),
+        wed: day('Midweek pack walk', steady('pack-walk', [35, 50], NOTES.packWeight)),
         fri: day(
           'Squats and rows',
           lift('backpack-squat', [3, 4], [10, 15]),
@@ -69,30 +63,19 @@ export const loadedHiking: Family = {
         ),
         wed: day(
           'Stairs with a pack',
-          rounds(
-            [5, 7],
-            { restSec: 60 },
-            timed('quick-step-up', 240, 'Push the pace until talking is an effort.'),
-          ),
+          rounds([5, 7], { restSec: 60 }, timed('quick-step-up', 240, NOTES.briskPace)),
           hold('hip-flexor-stretch', 1, [30, 45]),
         ),
         thu: day(
           'Descending strength',
-          lift('dumbbell-bulgarian-split-squat', [3, 4], [8, 12], 'Take three seconds to lower.'),
+          lift('dumbbell-bulgarian-split-squat', [3, 4], [8, 12], NOTES.lowerSlowly),
           lift('decline-push-up', [3, 4], [8, 15]),
           lift('dumbbell-bent-over-row', [3, 4], [8, 12]),
           lift('sliding-leg-curl', 3, [8, 15]),
           lift('lateral-raise', 3, [10, 15]),
           hold('side-plank', 3, [30, 45]),
         ),
-        sat: day(
-          'Long pack walk',
-          steady(
-            'pack-walk',
-            [45, 70],
-            'Carry about a tenth of your body weight at first, and add a kilo when a walk feels easy.',
-          ),
-        ),
+        sat: day('Long pack walk', steady('pack-walk', [45, 70], NOTES.packWeight)),
         sun: day('Second-day walk', steady('pack-walk', [35, 60])),
       },
     },
@@ -106,34 +89,24 @@ export const loadedHiking: Family = {
       week: {
         mon: day(
           'Slow steps',
-          lift('step-up', [3, 4], [10, 15], 'Take three seconds to lower.'),
+          lift('step-up', [3, 4], [10, 15], NOTES.lowerSlowly),
           lift('push-up', [3, 4], [12, 19]),
           lift('table-row', [3, 4], [8, 15]),
           lift('single-leg-deadlift', 3, [10, 15]),
           hold('wall-sit', 3, [40, 60]),
           hold('single-leg-stand', 3, [15, 30]),
         ),
-        wed: day(
-          'Hilly walk',
-          steady('brisk-walk', [40, 50], 'Push the pace until talking is an effort.'),
-        ),
+        wed: day('Hilly walk', steady('brisk-walk', [40, 50], NOTES.briskPace)),
         fri: day(
           'Slow squats',
-          lift('single-leg-chair-squat', [3, 4], [8, 12], 'Take three seconds to lower.'),
+          lift('single-leg-chair-squat', [3, 4], [8, 12], NOTES.lowerSlowly),
           lift('diamond-push-up', [3, 4], [8, 15]),
           lift('one-arm-doorway-row', [3, 4], [10, 15]),
           lift('single-leg-glute-bridge', 3, [10, 15]),
           lift('single-leg-calf-raise', 3, [12, 19]),
           lift('plank-shoulder-tap', 3, [8, 12]),
         ),
-        sun: day(
-          'Pack walk',
-          steady(
-            'pack-walk',
-            [50, 60],
-            'Carry about a tenth of your body weight at first, and add a kilo when a walk feels easy.',
-          ),
-        ),
+        sun: day('Pack walk', steady('pack-walk', [50, 60], NOTES.packWeight)),
       },
     },
     {
@@ -154,11 +127,7 @@ export const loadedHiking: Family = {
         ),
         tue: day(
           'Stair session',
-          rounds(
-            [6, 8],
-            { restSec: 60 },
-            timed('quick-step-up', 180, 'Push the pace until talking is an effort.'),
-          ),
+          rounds([6, 8], { restSec: 60 }, timed('quick-step-up', 180, NOTES.briskPace)),
         ),
         thu: day(
           'Squat and lunge',
@@ -169,14 +138,7 @@ export const loadedHiking: Family = {
           lift('kettlebell-reverse-lunge', 3, [8, 12]),
           hold('hollow-hold', 3, [30, 45]),
         ),
-        sat: day(
-          'Long pack walk',
-          steady(
-            'pack-walk',
-            [50, 70],
-            'Carry about a tenth of your body weight at first, and add a kilo when a walk feels easy.',
-          ),
-        ),
+        sat: day('Long pack walk', steady('pack-walk', [50, 70], NOTES.packWeight)),
       },
     },
     {
@@ -197,12 +159,8 @@ export const loadedHiking: Family = {
         ),
         tue: day(
           'Hill repeats',
-          rounds(
-            [6, 9],
-            { restSec: 120 },
-            timed('hill-run', 60, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('easy-run', 10, 'Ease off and let your breathing settle.'),
+          rounds([6, 9], { restSec: 120 }, timed('hill-run', 60, NOTES.firmEffort)),
+          steady('easy-run', 10, NOTES.coolDown),
         ),
         wed: day(
           'Steps and rows',
@@ -222,9 +180,39 @@ export const loadedHiking: Family = {
         ),
         sun: day(
           'Run and march',
-          steady('easy-run', [20, 30], 'Easy pace: you should be able to chat.'),
+          steady('easy-run', [20, 30], NOTES.easyPace),
           steady('pack-walk', [25, 38]),
         ),
+      },
+    },
+    {
+      id: 'loaded-hiking-dumbbells',
+      title: 'Dumbbell Strength for Hill Days',
+      intro: 'With dumbbells for the strength work, the walks can be fast and unladen.',
+      weeks: 8,
+      cover: 'dumbbell-walking-lunge',
+      walking: 60,
+      week: {
+        mon: day(
+          'Lunges and presses',
+          lift('dumbbell-walking-lunge', [3, 4], [8, 12]),
+          lift('dumbbell-floor-press', 3, [8, 12]),
+          lift('one-arm-dumbbell-row', 4, [8, 12]),
+          lift('dumbbell-single-leg-deadlift', 3, [8, 12]),
+          lift('single-leg-calf-raise', 3, [12, 22]),
+          hold('farmers-carry', 3, [40, 60]),
+        ),
+        wed: day('Fast walk', steady('brisk-walk', [35, 50], NOTES.briskPace)),
+        fri: day(
+          'Split squats and rows',
+          lift('dumbbell-bulgarian-split-squat', [3, 4], [8, 12]),
+          lift('dumbbell-shoulder-press', [3, 4], [8, 12]),
+          lift('dumbbell-bent-over-row', 4, [8, 12]),
+          lift('push-up', 3, [12, 22]),
+          lift('dumbbell-glute-bridge', 3, [8, 12]),
+          hold('hollow-hold', 3, [30, 45]),
+        ),
+        sun: day('Long hilly walk', steady('brisk-walk', [55, 70])),
       },
     },
   ],

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const powerAndSpeed: Family = {
   id: 'power-and-speed',
@@ -23,7 +24,7 @@ export const powerAndSpeed: Family = {
       week: {
         mon: day(
           'Box jumps and trap bar',
-          lift('box-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [4, 4], NOTES.fastReps),
           lift('trap-bar-deadlift', [3, 4], [3, 7]),
           lift('dumbbell-bulgarian-split-squat', 3, [8, 12]),
           lift('seated-leg-curl', 2, [10, 15]),
@@ -31,24 +32,15 @@ export const powerAndSpeed: Family = {
         ),
         tue: day(
           'Throws and bench',
-          lift(
-            'medicine-ball-chest-pass',
-            3,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('medicine-ball-chest-pass', 3, [6, 6], NOTES.fastReps),
           lift('bench-press', [3, 4], [3, 7]),
           lift('pull-up', [3, 4], [6, 12]),
           lift('one-arm-dumbbell-row', 3, [8, 12]),
-          rounds(
-            [6, 8],
-            { restSec: 75 },
-            timed('bike-intervals', 15, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([6, 8], { restSec: 75 }, timed('bike-intervals', 15, NOTES.hardEffort)),
         ),
         thu: day(
           'Broad jumps and squats',
-          lift('broad-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('broad-jump', 3, [4, 4], NOTES.fastReps),
           lift('back-squat', 3, [3, 7]),
           lift('hip-thrust', 3, [6, 10]),
           lift('machine-calf-raise', 3, [10, 15]),
@@ -56,16 +48,12 @@ export const powerAndSpeed: Family = {
         ),
         fri: day(
           'Slams and press',
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('overhead-press', [3, 4], [3, 7]),
           lift('barbell-row', [3, 4], [6, 10]),
           lift('dumbbell-bench-press', 3, [8, 12]),
           lift('cable-woodchop', 3, [8, 12]),
-          rounds(
-            [6, 8],
-            { restSec: 70 },
-            timed('rower-intervals', 20, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([6, 8], { restSec: 70 }, timed('rower-intervals', 20, NOTES.hardEffort)),
         ),
       },
     },
@@ -80,8 +68,8 @@ export const powerAndSpeed: Family = {
       week: {
         mon: day(
           'Vertical day',
-          lift('box-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
-          lift('jump-squat', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [4, 4], NOTES.fastReps),
+          lift('jump-squat', 3, [4, 4], NOTES.fastReps),
           lift('front-squat', [3, 4], [3, 7]),
           lift('dumbbell-bench-press', [3, 4], [6, 10]),
           lift('inverted-row', 3, [8, 15]),
@@ -89,8 +77,8 @@ export const powerAndSpeed: Family = {
         ),
         wed: day(
           'Hip day',
-          lift('kettlebell-clean', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('kettlebell-clean', 3, [6, 6], NOTES.fastReps),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('romanian-deadlift', [3, 4], [6, 10]),
           lift('chin-up', [3, 4], [6, 12]),
           lift('dip', 3, [8, 15]),
@@ -98,22 +86,14 @@ export const powerAndSpeed: Family = {
         ),
         fri: day(
           'Horizontal day',
-          lift('broad-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
-          lift(
-            'medicine-ball-chest-pass',
-            3,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('broad-jump', 3, [4, 4], NOTES.fastReps),
+          lift('medicine-ball-chest-pass', 3, [6, 6], NOTES.fastReps),
           lift('trap-bar-deadlift', 4, [3, 7]),
           lift('dumbbell-step-up', [3, 4], [8, 12]),
           lift('incline-dumbbell-press', 3, [8, 12]),
           lift('seated-cable-row', 3, [8, 12]),
         ),
-        sat: day(
-          'Recovery ride',
-          steady('bike', [35, 45], 'Easy pace: you should be able to chat.'),
-        ),
+        sat: day('Recovery ride', steady('bike', [35, 45], NOTES.easyPace)),
       },
     },
     {
@@ -128,24 +108,19 @@ export const powerAndSpeed: Family = {
       week: {
         mon: day(
           'Jump and pull',
-          lift('box-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [4, 4], NOTES.fastReps),
           lift('trap-bar-deadlift', 4, [3, 5]),
           lift('bench-press', 4, [3, 5]),
           lift('inverted-row', 4, [8, 15]),
         ),
         tue: day(
           'Flush ride',
-          steady('bike', [28, 32], 'Easy pace: you should be able to chat.'),
+          steady('bike', [28, 32], NOTES.easyPace),
           hold('hip-flexor-stretch', 1, [30, 45]),
         ),
         thu: day(
           'Throw and squat',
-          lift(
-            'medicine-ball-chest-pass',
-            3,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('medicine-ball-chest-pass', 3, [6, 6], NOTES.fastReps),
           lift('front-squat', 4, [3, 5]),
           lift('dumbbell-bench-press', 4, [6, 10]),
           lift('chin-up', 4, [6, 12]),
@@ -153,12 +128,8 @@ export const powerAndSpeed: Family = {
         ),
         fri: day(
           'Strides',
-          rounds(
-            [6, 8],
-            { restSec: 100 },
-            timed('treadmill-intervals', 20, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('treadmill-run', 10, 'Ease off and let your breathing settle.'),
+          rounds([6, 8], { restSec: 100 }, timed('treadmill-intervals', 20, NOTES.firmEffort)),
+          steady('treadmill-run', 10, NOTES.coolDown),
           hold('lunge-and-reach', 1, [30, 45]),
         ),
       },
@@ -173,7 +144,7 @@ export const powerAndSpeed: Family = {
       week: {
         mon: day(
           'Jumps and squats',
-          lift('jump-squat', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('jump-squat', 3, [4, 4], NOTES.fastReps),
           lift('back-squat', [3, 4], [3, 7]),
           lift('incline-bench-press', [3, 4], [3, 7]),
           lift('chest-supported-row', 3, [8, 12]),
@@ -181,16 +152,12 @@ export const powerAndSpeed: Family = {
         ),
         tue: day(
           'Repeat sprints',
-          rounds(
-            [10, 14],
-            { restSec: 70 },
-            timed('treadmill-intervals', 20, 'About 8 out of 10 for effort.'),
-          ),
-          steady('treadmill-run', 12, 'Ease off and let your breathing settle.'),
+          rounds([10, 14], { restSec: 70 }, timed('treadmill-intervals', 20, NOTES.hardEffort)),
+          steady('treadmill-run', 12, NOTES.coolDown),
         ),
         wed: day(
           'Throws and pull-ups',
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('weighted-pull-up', [3, 4], [4, 8]),
           lift('overhead-press', [3, 4], [4, 8]),
           lift('cossack-squat', 3, [8, 12]),
@@ -198,7 +165,7 @@ export const powerAndSpeed: Family = {
         ),
         fri: day(
           'Bounds and deadlifts',
-          lift('broad-jump', 3, [4, 4], 'Make every rep fast, and stop if you slow down.'),
+          lift('broad-jump', 3, [4, 4], NOTES.fastReps),
           lift('deadlift', 4, [3, 7]),
           lift('dumbbell-walking-lunge', [3, 4], [8, 12]),
           lift('push-up', 3, [12, 22]),
@@ -207,12 +174,8 @@ export const powerAndSpeed: Family = {
         ),
         sat: day(
           'Long intervals',
-          rounds(
-            [4, 5],
-            { restSec: 150 },
-            timed('treadmill-intervals', 180, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          rounds([4, 5], { restSec: 150 }, timed('treadmill-intervals', 180, NOTES.firmEffort)),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
       },
     },
@@ -227,7 +190,7 @@ export const powerAndSpeed: Family = {
       week: {
         mon: day(
           'Slams and pulls',
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('trap-bar-deadlift', 4, [5, 8]),
           lift('weighted-pull-up', 4, [5, 9]),
           lift('dip', 4, [8, 15]),
@@ -242,16 +205,11 @@ export const powerAndSpeed: Family = {
             timed('bike-intervals', 45),
             timed('burpee', 20),
           ),
-          steady('bike', 6, 'Ease off and let your breathing settle.'),
+          steady('bike', 6, NOTES.coolDown),
         ),
         thu: day(
           'Throws and swings',
-          lift(
-            'medicine-ball-chest-pass',
-            3,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('medicine-ball-chest-pass', 3, [6, 6], NOTES.fastReps),
           lift('kettlebell-front-squat', 4, [8, 12]),
           lift('kettlebell-floor-press', 4, [8, 12]),
           lift('kettlebell-row', 4, [8, 12]),

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const ropeAndBodyweight: Family = {
   id: 'rope-and-bodyweight',
@@ -19,7 +20,7 @@ export const ropeAndBodyweight: Family = {
       intro: 'Two skipping days sit between three strength days on the pull-up bar and floor.',
       weeks: 8,
       cover: 'jump-rope',
-      walking: [140, 220],
+      walking: [150, 220],
       week: {
         mon: day(
           'Pull-ups and split squats',
@@ -31,37 +32,29 @@ export const ropeAndBodyweight: Family = {
         ),
         tue: day(
           'Short skipping efforts',
-          rounds(
-            [16, 20],
-            { restSec: 45 },
-            timed('jump-rope', 45, 'About 8 out of 10 for effort.'),
-          ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          rounds([12, 15], { restSec: 60 }, timed('jump-rope', 60, NOTES.hardEffort)),
+          steady('march', 5, NOTES.coolDown),
         ),
         wed: day(
           'Chin-ups and pike presses',
           lift('chin-up', [3, 4], [6, 12]),
           lift('pike-push-up', [3, 4], [8, 15]),
-          lift(['single-leg-chair-squat', 'pistol-squat'], 3, [5, 9]),
+          lift(['single-leg-chair-squat', 'pistol-squat'], 3, [5, 10]),
           lift('sliding-leg-curl', 3, [8, 15]),
           hold('hollow-hold', 3, [30, 45]),
         ),
         fri: day(
           'Rows and archers',
           lift('table-row', 4, [8, 15]),
-          lift(['diamond-push-up', 'archer-push-up'], 4, [5, 9]),
+          lift(['diamond-push-up', 'archer-push-up'], 4, [5, 10]),
           lift('cossack-squat', 3, [8, 12]),
           lift('single-leg-deadlift', 3, [10, 15]),
           hold('side-plank', 3, [30, 45]),
         ),
         sat: day(
           'Long skipping rounds',
-          rounds(
-            8,
-            { restSec: 60 },
-            timed('jump-rope', [120, 180], 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          rounds(8, { restSec: 60 }, timed('jump-rope', [120, 180], NOTES.firmEffort)),
+          steady('march', 5, NOTES.coolDown),
         ),
       },
     },
@@ -91,7 +84,7 @@ export const ropeAndBodyweight: Family = {
             timed('mountain-climber', [40, 50]),
             timed('high-knees', [40, 50]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
         wed: day(
           'Pike presses and lunges',
@@ -189,10 +182,7 @@ export const ropeAndBodyweight: Family = {
           lift('nordic-curl', 3, [5, 8]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
-        thu: day(
-          'Easy walk',
-          steady('brisk-walk', [40, 55], 'Easy pace: you should be able to chat.'),
-        ),
+        thu: day('Easy walk', steady('brisk-walk', [40, 55], NOTES.easyPace)),
         fri: day(
           'Chin-ups and dips',
           lift('chin-up', [3, 4], [6, 12]),
@@ -203,12 +193,8 @@ export const ropeAndBodyweight: Family = {
         ),
         sat: day(
           'Skipping rounds',
-          rounds(
-            [10, 12],
-            { restSec: 60 },
-            timed('jump-rope', [90, 120], 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('march', 4, 'Ease off and let your breathing settle.'),
+          rounds([10, 12], { restSec: 60 }, timed('jump-rope', [90, 120], NOTES.firmEffort)),
+          steady('march', 4, NOTES.coolDown),
         ),
       },
     },
@@ -260,12 +246,8 @@ export const ropeAndBodyweight: Family = {
         ),
         sun: day(
           'Tempo run',
-          rounds(
-            4,
-            { restSec: 90 },
-            timed('tempo-run', [180, 200], 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('easy-run', 12, 'Ease off and let your breathing settle.'),
+          rounds(4, { restSec: 90 }, timed('tempo-run', [180, 200], NOTES.firmEffort)),
+          steady('easy-run', 12, NOTES.coolDown),
         ),
       },
     },

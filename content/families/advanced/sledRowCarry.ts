@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const sledRowCarry: Family = {
   id: 'sled-row-carry',
@@ -38,7 +39,7 @@ export const sledRowCarry: Family = {
             timed('rower-intervals', 90),
             timed('farmers-carry', 45),
           ),
-          steady('rower', 8, 'Ease off and let your breathing settle.'),
+          steady('rower', 8, NOTES.coolDown),
         ),
         wed: day(
           'Hinge strength',
@@ -67,7 +68,7 @@ export const sledRowCarry: Family = {
             timed('rower-intervals', 120),
             timed('burpee', 30),
           ),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
       },
     },
@@ -96,7 +97,7 @@ export const sledRowCarry: Family = {
             timed('treadmill-intervals', 180),
             timed('sled-push', 40),
           ),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
         wed: day(
           'Thrusters and pulls',
@@ -106,10 +107,7 @@ export const sledRowCarry: Family = {
           lift('back-extension', 3, [12, 22]),
           hold('hollow-hold', 3, [30, 45]),
         ),
-        thu: day(
-          'Easy run',
-          steady('treadmill-run', [35, 50], 'Easy pace: you should be able to chat.'),
-        ),
+        thu: day('Easy run', steady('treadmill-run', [35, 50], NOTES.easyPace)),
         fri: day(
           'Lunges and carries',
           lift('dumbbell-walking-lunge', [3, 4], [8, 12]),
@@ -127,7 +125,7 @@ export const sledRowCarry: Family = {
             timed('rower-intervals', 120),
             timed('burpee', 40),
           ),
-          steady('treadmill-run', 6, 'Ease off and let your breathing settle.'),
+          steady('treadmill-run', 6, NOTES.coolDown),
         ),
       },
     },
@@ -154,7 +152,7 @@ export const sledRowCarry: Family = {
           lift('leg-press', 3, [8, 12]),
           lift('seated-leg-curl', 2, [10, 15]),
           rounds([6, 9], { restSec: 75 }, timed('sled-push', 30)),
-          steady('bike', 10, 'Ease off and let your breathing settle.'),
+          steady('bike', 10, NOTES.coolDown),
         ),
         thu: day(
           'Bench and slams',
@@ -195,7 +193,7 @@ export const sledRowCarry: Family = {
         tue: day(
           'Bike and sled',
           rounds([6, 8], { restSec: 60 }, timed('bike-intervals', 60), timed('sled-push', 30)),
-          steady('bike', 12, 'Ease off and let your breathing settle.'),
+          steady('bike', 12, NOTES.coolDown),
         ),
         wed: day(
           'Machines B',
@@ -215,11 +213,7 @@ export const sledRowCarry: Family = {
         ),
         sat: day(
           'Row and climb',
-          rounds(
-            [4, 5],
-            { restSec: 120 },
-            timed('rower-intervals', 180, 'Firm but controlled: about 7 out of 10.'),
-          ),
+          rounds([4, 5], { restSec: 120 }, timed('rower-intervals', 180, NOTES.firmEffort)),
           steady('stair-climber', [14, 20]),
         ),
       },

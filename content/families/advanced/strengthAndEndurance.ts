@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const strengthAndEndurance: Family = {
   id: 'strength-and-endurance',
@@ -40,7 +41,7 @@ export const strengthAndEndurance: Family = {
         thu: day(
           'Treadmill intervals',
           rounds([5, 7], { restSec: 120 }, timed('treadmill-intervals', 120)),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
         fri: day(
           'Bench and front squat',
@@ -72,12 +73,8 @@ export const strengthAndEndurance: Family = {
         ),
         wed: day(
           'Rowing intervals',
-          rounds(
-            [5, 6],
-            { restSec: 120 },
-            timed('rower-intervals', 180, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('rower', 12, 'Ease off and let your breathing settle.'),
+          rounds([5, 6], { restSec: 120 }, timed('rower-intervals', 180, NOTES.firmEffort)),
+          steady('rower', 12, NOTES.coolDown),
         ),
         fri: day(
           'Deadlift, incline and pull-up',
@@ -87,10 +84,7 @@ export const strengthAndEndurance: Family = {
           lift('dumbbell-bulgarian-split-squat', 3, [8, 12]),
           lift('lateral-raise', 3, [10, 15]),
         ),
-        sun: day(
-          'Long jog',
-          steady('treadmill-run', [50, 68], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long jog', steady('treadmill-run', [50, 68], NOTES.easyPace)),
       },
     },
     {
@@ -110,15 +104,11 @@ export const strengthAndEndurance: Family = {
           lift('seated-leg-curl', 3, [10, 15]),
           hold('side-plank', 3, [30, 45]),
         ),
-        tue: day('Easy spin', steady('bike', [35, 50], 'Easy pace: you should be able to chat.')),
+        tue: day('Easy spin', steady('bike', [35, 50], NOTES.easyPace)),
         wed: day(
           'Long efforts',
-          rounds(
-            [3, 4],
-            { restSec: 180 },
-            timed('bike-intervals', 300, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('bike', 10, 'Ease off and let your breathing settle.'),
+          rounds([3, 4], { restSec: 180 }, timed('bike-intervals', 300, NOTES.firmEffort)),
+          steady('bike', 10, NOTES.coolDown),
         ),
         fri: day(
           'Hinge and press',
@@ -159,12 +149,8 @@ export const strengthAndEndurance: Family = {
         ),
         thu: day(
           'Short pieces',
-          rounds(
-            [8, 12],
-            { restSec: 90 },
-            timed('rower-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 10, 'Ease off and let your breathing settle.'),
+          rounds([8, 12], { restSec: 90 }, timed('rower-intervals', 60, NOTES.hardEffort)),
+          steady('rower', 10, NOTES.coolDown),
         ),
         fri: day(
           'Bench and leg press',
@@ -201,10 +187,7 @@ export const strengthAndEndurance: Family = {
           lift('leg-extension', 3, [10, 15]),
           lift('pallof-press', 3, [8, 12]),
         ),
-        wed: day(
-          'Easy jog',
-          steady('treadmill-run', [35, 45], 'Easy pace: you should be able to chat.'),
-        ),
+        wed: day('Easy jog', steady('treadmill-run', [35, 45], NOTES.easyPace)),
         thu: day(
           'Press and pull-up',
           lift('overhead-press', 3, [5, 8]),
@@ -222,12 +205,8 @@ export const strengthAndEndurance: Family = {
         sat: day(
           'Ride with efforts',
           steady('bike', 20),
-          rounds(
-            [5, 7],
-            { restSec: 120 },
-            timed('bike-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
-          steady('bike', 8, 'Ease off and let your breathing settle.'),
+          rounds([5, 7], { restSec: 120 }, timed('bike-intervals', 60, NOTES.hardEffort)),
+          steady('bike', 8, NOTES.coolDown),
         ),
       },
     },

@@ -1,4 +1,4 @@
-import { day, type Family, hold, lift } from '../../programs/notation';
+import { day, type Family, hold, lift, reps, rounds } from '../../programs/notation';
 
 export const bodyweightLadders: Family = {
   id: 'bodyweight-ladders',
@@ -167,6 +167,62 @@ export const bodyweightLadders: Family = {
           lift('backpack-row', [2, 3], [8, 12]),
           lift('prone-y-raise', 2, [8, 15]),
           hold('side-plank', 2, [15, 30]),
+        ),
+      },
+    },
+    {
+      id: 'bodyweight-ladders-half-hour',
+      title: 'Bodyweight Muscle in Thirty Minutes',
+      intro: 'Moves come in pairs, and none of them needs any equipment.',
+      weeks: 6,
+      cover: 'knee-push-up',
+      week: {
+        mon: day(
+          'Squat and push pairs',
+          rounds(
+            3,
+            { restSec: 45, roundRestSec: 75 },
+            reps('bodyweight-squat', [8, 15]),
+            reps('knee-push-up', [8, 15]),
+          ),
+          rounds(
+            3,
+            { restSec: 45, roundRestSec: 75 },
+            reps('doorway-row', [8, 15]),
+            reps('glute-bridge', [10, 17]),
+          ),
+          lift('plank-shoulder-tap', 2, [8, 12]),
+        ),
+        wed: day(
+          'Hinge and pull pairs',
+          rounds(
+            3,
+            { restSec: 45, roundRestSec: 75 },
+            reps('single-leg-deadlift', [8, 12]),
+            reps('prone-pulldown', [8, 15]),
+          ),
+          rounds(
+            [2, 3],
+            { restSec: 45, roundRestSec: 75 },
+            reps('incline-push-up', [8, 15]),
+            reps('bird-dog', [8, 12]),
+          ),
+          lift('calf-raise', 2, [10, 17]),
+        ),
+        fri: day(
+          'Lunge and row pairs',
+          rounds(
+            3,
+            { restSec: 45, roundRestSec: 75 },
+            reps('split-squat', [8, 12]),
+            reps('one-arm-doorway-row', [8, 12]),
+          ),
+          rounds(
+            3,
+            { restSec: 45, roundRestSec: 75 },
+            reps('knee-push-up', [8, 15]),
+            reps('dead-bug', [8, 12]),
+          ),
         ),
       },
     },

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const cardioSampler: Family = {
   id: 'cardio-sampler',
@@ -81,7 +82,7 @@ export const cardioSampler: Family = {
       intro: 'The rower gets both cardio days: short pieces to learn the stroke, then longer ones.',
       weeks: 8,
       cover: 'kettlebell-goblet-squat',
-      walking: [80, 110],
+      walking: [40, 110],
       week: {
         mon: day(
           'Hinge and pull',
@@ -93,11 +94,7 @@ export const cardioSampler: Family = {
         ),
         tue: day(
           'Short pieces',
-          rounds(
-            [5, 6],
-            { restSec: 60 },
-            timed('rower', [120, 210], 'Easy pace: you should be able to chat.'),
-          ),
+          rounds([5, 6], { restSec: 60 }, timed('rower', [120, 210], NOTES.easyPace)),
         ),
         thu: day(
           'Squat and press',

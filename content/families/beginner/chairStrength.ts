@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, steady } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const chairStrength: Family = {
   id: 'chair-strength',
@@ -27,7 +28,7 @@ export const chairStrength: Family = {
           lift(['wall-push-up', 'incline-push-up'], [2, 3], [8, 15]),
           lift('band-row', 2, [8, 15]),
           lift('seated-knee-lift', 2, [8, 12]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
         wed: day(
           'Hips and heels',
@@ -42,7 +43,7 @@ export const chairStrength: Family = {
           lift(['sit-to-stand', 'bodyweight-squat'], [2, 3], [8, 15]),
           lift(['wall-push-up', 'incline-push-up'], [2, 3], [8, 15]),
           lift('band-row', 2, [8, 15]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
       },
     },
@@ -61,7 +62,7 @@ export const chairStrength: Family = {
           lift('doorway-row', 2, [8, 15]),
           lift('hip-hinge', 2, [8, 15]),
           lift('seated-knee-lift', 2, [8, 12]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
         thu: day(
           'Doorway and balance',
@@ -85,18 +86,18 @@ export const chairStrength: Family = {
         tue: day(
           'Seated press and row',
           lift('sit-to-stand', 2, [8, 13]),
-          lift('band-chest-press', 2, [8, 13], 'Sit on the chair for this if you prefer.'),
-          lift('band-row', 2, [8, 13], 'Sit on the chair for this if you prefer.'),
-          lift('band-curl', 2, [10, 15], 'Sit on the chair for this if you prefer.'),
+          lift('band-chest-press', 2, [8, 13], NOTES.seated),
+          lift('band-row', 2, [8, 13], NOTES.seated),
+          lift('band-curl', 2, [10, 15], NOTES.seated),
           lift('seated-knee-lift', 2, [8, 12]),
         ),
         fri: day(
           'Seated pulldown',
           lift('sit-to-stand', 2, [8, 13]),
-          lift('band-chest-press', 2, [8, 13], 'Sit on the chair for this if you prefer.'),
-          lift('band-pulldown', 2, [8, 13], 'Sit on the chair for this if you prefer.'),
-          lift('hip-hinge', 2, [8, 13], 'Keep a hand on something steady if you need to.'),
-          lift('band-pull-apart', 2, [10, 15], 'Sit on the chair for this if you prefer.'),
+          lift('band-chest-press', 2, [8, 13], NOTES.seated),
+          lift('band-pulldown', 2, [8, 13], NOTES.seated),
+          lift('hip-hinge', 2, [8, 13], NOTES.holdOn),
+          lift('band-pull-apart', 2, [10, 15], NOTES.seated),
         ),
       },
     },
@@ -126,12 +127,7 @@ export const chairStrength: Family = {
           lift(['sit-to-stand', 'bodyweight-squat'], 2, [8, 15]),
           lift(['wall-push-up', 'incline-push-up'], [2, 3], [8, 15]),
           lift('doorway-row', [2, 3], [8, 15]),
-          lift(
-            'single-leg-deadlift',
-            2,
-            [8, 12],
-            'Keep a hand on something steady if you need to.',
-          ),
+          lift('single-leg-deadlift', 2, [8, 12], NOTES.holdOn),
           lift('seated-knee-lift', 2, [8, 12]),
         ),
         sun: day('Park walk', steady('brisk-walk', [12, 28])),
@@ -143,7 +139,7 @@ export const chairStrength: Family = {
       intro: 'Light dumbbells and a low step prepare you for shopping bags and stairs.',
       weeks: 8,
       cover: 'one-arm-dumbbell-row',
-      walking: [60, 150],
+      walking: [80, 150],
       week: {
         mon: day(
           'Stand and carry',
@@ -151,19 +147,19 @@ export const chairStrength: Family = {
           lift(['wall-push-up', 'incline-push-up'], [2, 3], [8, 15]),
           lift('one-arm-dumbbell-row', [2, 3], [8, 12]),
           hold('farmers-carry', 2, [20, 40]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
         wed: day(
           'Hinge and curl',
           lift('dumbbell-romanian-deadlift', 2, [8, 12]),
-          lift('dumbbell-curl', 2, [10, 15], 'Sit on the chair for this if you prefer.'),
+          lift('dumbbell-curl', 2, [10, 15], NOTES.seated),
           lift('seated-knee-lift', 2, [8, 12]),
           hold('heel-to-toe-walk', 2, [30, 45]),
           steady('march', [4, 7]),
         ),
         fri: day(
           'Step and row',
-          lift('step-up', 2, [8, 12], 'Keep a hand on something steady if you need to.'),
+          lift('step-up', 2, [8, 12], NOTES.holdOn),
           lift(['wall-push-up', 'incline-push-up'], [2, 3], [8, 15]),
           lift('one-arm-dumbbell-row', [2, 3], [8, 12]),
           lift('hip-hinge', 2, [8, 15]),

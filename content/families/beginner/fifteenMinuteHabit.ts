@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const fifteenMinuteHabit: Family = {
   id: 'fifteen-minute-habit',
@@ -158,11 +159,7 @@ export const fifteenMinuteHabit: Family = {
           lift('dumbbell-pullover', 2, [10, 15]),
           lift('lateral-raise', 2, [10, 15]),
           hold('side-plank', 2, [15, 30]),
-          rounds(
-            [5, 6],
-            { restSec: 30 },
-            timed('shadow-boxing', [60, 75], 'Jab and cross only, moving your feet between them.'),
-          ),
+          rounds([5, 6], { restSec: 30 }, timed('shadow-boxing', [60, 75], NOTES.straightPunches)),
         ),
         fri: day(
           'Lunge and row',

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, steady } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const machinesAndWalk: Family = {
   id: 'machines-and-walk',
@@ -144,10 +145,7 @@ export const machinesAndWalk: Family = {
           lift('lateral-raise', 2, [10, 15]),
           lift('dead-bug', 2, [10, 12]),
         ),
-        fri: day(
-          'Brisk hill walk',
-          steady('treadmill-walk', [16, 28], 'Push the pace until talking is an effort.'),
-        ),
+        fri: day('Brisk hill walk', steady('treadmill-walk', [16, 28], NOTES.briskPace)),
         sun: day('Long hill walk', steady('treadmill-walk', [22, 40])),
       },
     },

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const returnToTraining: Family = {
   id: 'return-to-training',
@@ -154,7 +155,7 @@ export const returnToTraining: Family = {
           lift('kettlebell-deadlift', 2, [8, 12]),
           hold('suitcase-carry', [2, 3], [15, 30]),
         ),
-        tue: day('Easy ride', steady('bike', [18, 35], 'Easy pace: you should be able to chat.')),
+        tue: day('Easy ride', steady('bike', [18, 35], NOTES.easyPace)),
         thu: day(
           'Cable strength',
           lift('reverse-lunge', 2, [8, 12]),
@@ -169,8 +170,8 @@ export const returnToTraining: Family = {
           rounds(
             6,
             { restSec: 0 },
-            timed('treadmill-run', [45, 180], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [120, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [45, 180], NOTES.easyPace),
+            timed('treadmill-walk', [120, 60], NOTES.flatBelt),
           ),
         ),
       },

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const rideAndLift: Family = {
   id: 'ride-and-lift',
@@ -124,13 +125,9 @@ export const rideAndLift: Family = {
         ),
         tue: day(
           'Brisk efforts',
-          steady('bike', 8, 'Easy pace: you should be able to chat.'),
-          rounds(
-            [4, 8],
-            { restSec: 75 },
-            timed('bike-intervals', 30, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('bike', 4, 'Ease off and let your breathing settle.'),
+          steady('bike', 8, NOTES.easyPace),
+          rounds([4, 8], { restSec: 75 }, timed('bike-intervals', 30, NOTES.firmEffort)),
+          steady('bike', 4, NOTES.coolDown),
         ),
         thu: day(
           'Legs and pull',
@@ -141,7 +138,7 @@ export const rideAndLift: Family = {
           lift('rear-delt-fly', 2, [10, 15]),
           lift('seated-knee-lift', 2, [10, 12]),
         ),
-        fri: day('Easy ride', steady('bike', [18, 28], 'Easy pace: you should be able to chat.')),
+        fri: day('Easy ride', steady('bike', [18, 28], NOTES.easyPace)),
         sun: day('Weekend ride', steady('bike', [25, 40])),
       },
     },

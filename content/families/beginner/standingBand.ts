@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const standingBand: Family = {
   id: 'standing-band',
@@ -93,7 +94,7 @@ export const standingBand: Family = {
       intro: 'A low step, or your bottom stair, provides both the cardio and the leg work.',
       weeks: 10,
       cover: 'quick-step-up',
-      walking: [60, 100],
+      walking: [30, 100],
       week: {
         mon: day(
           'Step and press',
@@ -145,11 +146,7 @@ export const standingBand: Family = {
           lift('hip-hinge', [2, 3], [10, 15]),
           lift('doorway-row', [2, 3], [10, 15]),
           lift('calf-raise', 2, [10, 17]),
-          rounds(
-            [5, 6],
-            { restSec: 30 },
-            timed('shadow-boxing', [60, 75], 'Jab and cross only, moving your feet between them.'),
-          ),
+          rounds([5, 6], { restSec: 30 }, timed('shadow-boxing', [60, 75], NOTES.straightPunches)),
         ),
         fri: day(
           'Side steps',
@@ -188,10 +185,7 @@ export const standingBand: Family = {
           lift('band-lateral-raise', 2, [10, 18]),
           lift('band-pushdown', 2, [10, 18]),
         ),
-        fri: day(
-          'Brisk walk',
-          steady('brisk-walk', [18, 28], 'Push the pace until talking is an effort.'),
-        ),
+        fri: day('Brisk walk', steady('brisk-walk', [18, 28], NOTES.briskPace)),
         sun: day('Long walk', steady('brisk-walk', [25, 42])),
       },
     },

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, steady } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const strengthAndBalance: Family = {
   id: 'strength-and-balance',
@@ -28,7 +29,7 @@ export const strengthAndBalance: Family = {
           lift('machine-row', [2, 3], [8, 12]),
           lift('lateral-raise', 2, [10, 15]),
           hold('farmers-carry', 2, [20, 40]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
           steady('bike', [6, 10]),
         ),
         wed: day(
@@ -44,7 +45,7 @@ export const strengthAndBalance: Family = {
           lift('step-up', 2, [8, 12]),
           lift('lat-pulldown', [2, 3], [8, 12]),
           lift('seated-leg-curl', 2, [10, 15]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
           steady('treadmill-walk', [6, 10]),
         ),
       },
@@ -64,7 +65,7 @@ export const strengthAndBalance: Family = {
           lift('seated-cable-row', [2, 3], [8, 12]),
           lift('kettlebell-deadlift', 2, [8, 12]),
           hold('suitcase-carry', 2, [15, 30]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
           steady('bike', [8, 12]),
         ),
         fri: day(
@@ -103,7 +104,7 @@ export const strengthAndBalance: Family = {
           lift('dumbbell-shoulder-press', 2, [8, 12]),
           lift('lat-pulldown', 2, [8, 12]),
           lift('calf-raise', 2, [10, 18]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
           steady('elliptical', [6, 10]),
         ),
         fri: day(
@@ -131,7 +132,7 @@ export const strengthAndBalance: Family = {
           lift('machine-chest-press', 3, [8, 12]),
           lift('machine-row', 3, [8, 12]),
           lift('seated-knee-lift', 2, [8, 12]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
         thu: day(
           'Seated strength B',
@@ -158,7 +159,7 @@ export const strengthAndBalance: Family = {
           lift('seated-cable-row', [2, 3], [8, 12]),
           lift('hip-abduction', 2, [10, 15]),
           lift('machine-calf-raise', 2, [10, 15]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
         tue: day(
           'Hill walk',
@@ -176,7 +177,7 @@ export const strengthAndBalance: Family = {
         sat: day(
           'Easy ride',
           steady('bike', [20, 32]),
-          hold('single-leg-stand', 2, [15, 30], 'Keep a hand on something steady if you need to.'),
+          hold('single-leg-stand', 2, [15, 30], NOTES.holdOn),
         ),
       },
     },

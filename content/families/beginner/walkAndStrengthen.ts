@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const walkAndStrengthen: Family = {
   id: 'walk-and-strengthen',
@@ -126,10 +127,7 @@ export const walkAndStrengthen: Family = {
           lift('lateral-raise', 2, [10, 15]),
           hold('plank', 2, [20, 40]),
         ),
-        fri: day(
-          'Easy walk',
-          steady('brisk-walk', [16, 25], 'Easy pace: you should be able to chat.'),
-        ),
+        fri: day('Easy walk', steady('brisk-walk', [16, 25], NOTES.easyPace)),
         sun: day('Long walk', steady('brisk-walk', [25, 40])),
       },
     },

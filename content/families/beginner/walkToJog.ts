@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const walkToJog: Family = {
   id: 'walk-to-jog',
@@ -11,7 +12,7 @@ export const walkToJog: Family = {
     'For people who would like to run but cannot yet, and want to lose some weight on the way. Jogging is introduced a minute at a time, and strength work prepares your legs for it.',
   progression: 'double',
   warmUpOn: 'treadmill-walk',
-  next: { programId: 'stronger-runner', why: 'to keep running with stronger legs' },
+  next: { programId: 'stronger-runner', why: 'once you can jog for half an hour' },
   editions: [
     {
       id: 'walk-to-jog',
@@ -26,8 +27,8 @@ export const walkToJog: Family = {
           rounds(
             6,
             { restSec: 0 },
-            timed('treadmill-run', [60, 180], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [90, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [60, 180], NOTES.easyPace),
+            timed('treadmill-walk', [90, 60], NOTES.flatBelt),
           ),
         ),
         tue: day(
@@ -42,10 +43,10 @@ export const walkToJog: Family = {
         wed: day(
           'Longer jogs',
           rounds(
-            4,
+            [4, 2],
             { restSec: 0 },
-            timed('treadmill-run', [60, 285], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [180, 120], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [60, 660], NOTES.easyPace),
+            timed('treadmill-walk', 180, NOTES.flatBelt),
           ),
         ),
         fri: day(
@@ -61,8 +62,8 @@ export const walkToJog: Family = {
           rounds(
             7,
             { restSec: 0 },
-            timed('treadmill-run', [60, 200], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [90, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [60, 200], NOTES.easyPace),
+            timed('treadmill-walk', [90, 60], NOTES.flatBelt),
           ),
         ),
       },
@@ -83,8 +84,8 @@ export const walkToJog: Family = {
           rounds(
             4,
             { restSec: 0 },
-            timed('treadmill-run', [45, 150], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [90, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [45, 150], NOTES.easyPace),
+            timed('treadmill-walk', [90, 60], NOTES.flatBelt),
           ),
         ),
         wed: day(
@@ -95,8 +96,8 @@ export const walkToJog: Family = {
           rounds(
             5,
             { restSec: 0 },
-            timed('treadmill-run', [45, 150], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [90, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [45, 150], NOTES.easyPace),
+            timed('treadmill-walk', [90, 60], NOTES.flatBelt),
           ),
         ),
         fri: day(
@@ -107,8 +108,8 @@ export const walkToJog: Family = {
           rounds(
             4,
             { restSec: 0 },
-            timed('treadmill-run', [45, 150], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [90, 60], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [45, 150], NOTES.easyPace),
+            timed('treadmill-walk', [90, 60], NOTES.flatBelt),
           ),
         ),
       },
@@ -127,8 +128,8 @@ export const walkToJog: Family = {
           rounds(
             6,
             { restSec: 0 },
-            timed('treadmill-run', [30, 150], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [150, 90], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [30, 150], NOTES.easyPace),
+            timed('treadmill-walk', [150, 90], NOTES.flatBelt),
           ),
         ),
         wed: day(
@@ -145,8 +146,8 @@ export const walkToJog: Family = {
           rounds(
             5,
             { restSec: 0 },
-            timed('treadmill-run', [30, 210], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [180, 90], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [30, 210], NOTES.easyPace),
+            timed('treadmill-walk', [180, 90], NOTES.flatBelt),
           ),
         ),
         sat: day(
@@ -196,15 +197,15 @@ export const walkToJog: Family = {
       intro: 'A ride replaces the third jog, so your shins get an extra day off.',
       weeks: 8,
       cover: 'kettlebell-goblet-squat',
-      walking: [20, 70],
+      walking: [25, 70],
       week: {
         mon: day(
           'Short jogs',
           rounds(
             6,
             { restSec: 0 },
-            timed('treadmill-run', [45, 120], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [105, 75], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [45, 120], NOTES.easyPace),
+            timed('treadmill-walk', [105, 75], NOTES.flatBelt),
           ),
         ),
         tue: day(
@@ -221,8 +222,8 @@ export const walkToJog: Family = {
           rounds(
             5,
             { restSec: 0 },
-            timed('treadmill-run', [60, 210], 'Easy pace: you should be able to chat.'),
-            timed('treadmill-walk', [135, 90], 'Keep the belt flat and get your breath back.'),
+            timed('treadmill-run', [60, 210], NOTES.easyPace),
+            timed('treadmill-walk', [135, 90], NOTES.flatBelt),
           ),
         ),
         fri: day(

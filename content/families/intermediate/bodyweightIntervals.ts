@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const bodyweightIntervals: Family = {
   id: 'bodyweight-intervals',
@@ -41,7 +42,7 @@ export const bodyweightIntervals: Family = {
             timed('skater-hop', [30, 45]),
             timed('high-knees', [30, 45]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
         thu: day(
           'Pull and legs',
@@ -62,7 +63,7 @@ export const bodyweightIntervals: Family = {
             timed('step-jack', [30, 45]),
             timed('mountain-climber', [30, 45]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
         sun: day('Long walk', steady('brisk-walk', [35, 50])),
       },
@@ -94,7 +95,7 @@ export const bodyweightIntervals: Family = {
             timed('mountain-climber', [30, 45]),
             timed('high-knees', [30, 45]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
         thu: day(
           'Pull and lunge',
@@ -115,7 +116,7 @@ export const bodyweightIntervals: Family = {
             timed('mountain-climber', [30, 45]),
             timed('march', [30, 45]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
       },
     },
@@ -145,7 +146,7 @@ export const bodyweightIntervals: Family = {
             timed('shadow-boxing', [45, 60]),
             timed('mountain-climber', [30, 40]),
           ),
-          steady('march', 8, 'Ease off and let your breathing settle.'),
+          steady('march', 8, NOTES.coolDown),
         ),
         thu: day(
           'Band strength B',
@@ -165,7 +166,7 @@ export const bodyweightIntervals: Family = {
             timed('shadow-boxing', [45, 60]),
             timed('quick-step-up', [45, 60]),
           ),
-          steady('march', 5, 'Ease off and let your breathing settle.'),
+          steady('march', 5, NOTES.coolDown),
         ),
         sun: day('Long walk', steady('brisk-walk', [35, 55])),
       },
@@ -267,8 +268,8 @@ export const bodyweightIntervals: Family = {
         ),
         wed: day(
           'Running efforts',
-          rounds([6, 9], { restSec: 90 }, timed('tempo-run', 60, 'About 8 out of 10 for effort.')),
-          steady('brisk-walk', 8, 'Ease off and let your breathing settle.'),
+          rounds([6, 9], { restSec: 90 }, timed('tempo-run', 60, NOTES.hardEffort)),
+          steady('brisk-walk', 8, NOTES.coolDown),
         ),
         fri: day(
           'Strength B',

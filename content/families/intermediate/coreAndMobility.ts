@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const coreAndMobility: Family = {
   id: 'core-and-mobility',
@@ -24,7 +25,7 @@ export const coreAndMobility: Family = {
         mon: day(
           'Control A',
           lift(['split-squat', 'bulgarian-split-squat'], [3, 4], [8, 14]),
-          lift('push-up', 3, [8, 16], 'Take three seconds to lower.'),
+          lift('push-up', 3, [8, 16], NOTES.lowerSlowly),
           lift('band-row', 3, [12, 20]),
           lift(['single-leg-glute-bridge', 'single-leg-hip-thrust'], 2, [8, 14]),
           lift('dead-bug', 2, [8, 12]),
@@ -168,8 +169,8 @@ export const coreAndMobility: Family = {
           rounds(
             3,
             { restSec: 20, roundRestSec: [120, 75] },
-            reps('bodyweight-squat', [12, 17], 'Take three seconds to lower.'),
-            reps('push-up', [8, 13], 'Take three seconds to lower.'),
+            reps('bodyweight-squat', [12, 17], NOTES.lowerSlowly),
+            reps('push-up', [8, 13], NOTES.lowerSlowly),
             reps('doorway-row', [12, 17]),
             reps('glute-bridge', [12, 17]),
           ),

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const everydayAthlete: Family = {
   id: 'everyday-athlete',
@@ -23,7 +24,7 @@ export const everydayAthlete: Family = {
       week: {
         mon: day(
           'Slam and pull',
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('trap-bar-deadlift', 3, [6, 12]),
           lift('dumbbell-bench-press', 3, [6, 12]),
           lift('inverted-row', 3, [6, 12]),
@@ -31,12 +32,7 @@ export const everydayAthlete: Family = {
         ),
         wed: day(
           'Throw and lunge',
-          lift(
-            'medicine-ball-chest-pass',
-            3,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('medicine-ball-chest-pass', 3, [6, 6], NOTES.fastReps),
           lift('dumbbell-walking-lunge', [3, 4], [8, 12]),
           lift('dumbbell-shoulder-press', 3, [6, 12]),
           lift('lat-pulldown', 3, [8, 12]),
@@ -45,7 +41,7 @@ export const everydayAthlete: Family = {
         ),
         fri: day(
           'Jump and squat',
-          lift('box-jump', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [6, 6], NOTES.fastReps),
           lift('goblet-squat', [3, 4], [6, 12]),
           lift('incline-dumbbell-press', 3, [6, 12]),
           lift('one-arm-dumbbell-row', 3, [8, 12]),
@@ -64,7 +60,7 @@ export const everydayAthlete: Family = {
       week: {
         mon: day(
           'Side to side',
-          lift('medicine-ball-slam', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 3, [6, 6], NOTES.fastReps),
           lift('dumbbell-split-squat', 3, [8, 12]),
           lift('one-arm-dumbbell-row', 3, [8, 12]),
           lift('lateral-lunge', 3, [8, 14]),
@@ -83,7 +79,7 @@ export const everydayAthlete: Family = {
         ),
         fri: day(
           'Quick feet',
-          lift('jump-squat', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('jump-squat', 3, [6, 6], NOTES.fastReps),
           lift('dumbbell-step-up', [3, 4], [8, 12]),
           lift('seated-cable-row', 3, [6, 12]),
           lift('push-up', 3, [8, 16]),
@@ -104,7 +100,7 @@ export const everydayAthlete: Family = {
       week: {
         mon: day(
           'Jump and squat',
-          lift('broad-jump', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('broad-jump', 3, [6, 6], NOTES.fastReps),
           lift('back-squat', [3, 4], [6, 10]),
           lift('bench-press', [3, 4], [6, 10]),
           lift('chin-up', 3, [6, 10]),
@@ -113,26 +109,19 @@ export const everydayAthlete: Family = {
         ),
         tue: day(
           'Repeat efforts',
-          rounds(
-            [8, 12],
-            { restSec: 60 },
-            timed('treadmill-intervals', 30, 'About 8 out of 10 for effort.'),
-          ),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          rounds([8, 12], { restSec: 60 }, timed('treadmill-intervals', 30, NOTES.hardEffort)),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
         thu: day(
           'Hinge and lunge',
-          lift('box-jump', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [6, 6], NOTES.fastReps),
           lift('romanian-deadlift', [3, 4], [6, 10]),
           lift('cossack-squat', [3, 4], [6, 12]),
           lift('push-up', 3, [8, 16]),
           lift('chest-supported-row', [3, 4], [8, 12]),
           lift('machine-calf-raise', 3, [10, 15]),
         ),
-        sat: day(
-          'Easy jog',
-          steady('treadmill-run', [25, 35], 'Easy pace: you should be able to chat.'),
-        ),
+        sat: day('Easy jog', steady('treadmill-run', [25, 35], NOTES.easyPace)),
       },
     },
     {
@@ -146,7 +135,7 @@ export const everydayAthlete: Family = {
       week: {
         mon: day(
           'Landings and squats',
-          lift('jump-squat', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('jump-squat', 3, [6, 6], NOTES.fastReps),
           lift('front-squat', 3, [6, 10]),
           lift('push-up', [3, 4], [8, 15]),
           lift('machine-row', 3, [8, 12]),
@@ -184,7 +173,7 @@ export const everydayAthlete: Family = {
       week: {
         mon: day(
           'Slam and swing',
-          lift('medicine-ball-slam', 2, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('medicine-ball-slam', 2, [6, 6], NOTES.fastReps),
           rounds(
             3,
             { restSec: 30, roundRestSec: [90, 60] },
@@ -201,12 +190,7 @@ export const everydayAthlete: Family = {
         ),
         wed: day(
           'Pass and deadlift',
-          lift(
-            'medicine-ball-chest-pass',
-            2,
-            [6, 6],
-            'Make every rep fast, and stop if you slow down.',
-          ),
+          lift('medicine-ball-chest-pass', 2, [6, 6], NOTES.fastReps),
           lift('trap-bar-deadlift', 3, [6, 10]),
           rounds(
             3,
@@ -218,7 +202,7 @@ export const everydayAthlete: Family = {
         ),
         fri: day(
           'Jump and press',
-          lift('box-jump', 2, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 2, [6, 6], NOTES.fastReps),
           rounds(
             3,
             { restSec: 30, roundRestSec: [90, 60] },

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const heavyLightMedium: Family = {
   id: 'heavy-light-medium',
@@ -31,13 +32,8 @@ export const heavyLightMedium: Family = {
         ),
         wed: day(
           'Light day',
-          lift('goblet-squat', 4, [12, 15], 'Light day: use about 80 % of your usual weight.'),
-          lift(
-            'incline-dumbbell-press',
-            [3, 4],
-            [12, 15],
-            'Light day: use about 80 % of your usual weight.',
-          ),
+          lift('goblet-squat', 4, [12, 15], NOTES.lightDay),
+          lift('incline-dumbbell-press', [3, 4], [12, 15], NOTES.lightDay),
           lift('lat-pulldown', 4, [12, 15]),
           lift('seated-leg-curl', 3, [10, 15]),
           lift('face-pull', 3, [10, 15]),
@@ -71,13 +67,8 @@ export const heavyLightMedium: Family = {
         ),
         wed: day(
           'Light day',
-          lift('leg-press', [3, 4], [12, 15], 'Light day: use about 80 % of your usual weight.'),
-          lift(
-            'machine-chest-press',
-            [3, 4],
-            [12, 15],
-            'Light day: use about 80 % of your usual weight.',
-          ),
+          lift('leg-press', [3, 4], [12, 15], NOTES.lightDay),
+          lift('machine-chest-press', [3, 4], [12, 15], NOTES.lightDay),
           lift('lat-pulldown', [3, 4], [12, 15]),
           lift('lying-leg-curl', 3, [10, 15]),
           lift('rear-delt-fly', 3, [10, 15]),
@@ -109,18 +100,8 @@ export const heavyLightMedium: Family = {
         ),
         wed: day(
           'Light day',
-          lift(
-            'incline-dumbbell-press',
-            4,
-            [12, 15],
-            'Light day: use about 80 % of your usual weight.',
-          ),
-          lift(
-            'seated-cable-row',
-            [3, 4],
-            [12, 15],
-            'Light day: use about 80 % of your usual weight.',
-          ),
+          lift('incline-dumbbell-press', 4, [12, 15], NOTES.lightDay),
+          lift('seated-cable-row', [3, 4], [12, 15], NOTES.lightDay),
           lift('leg-press', 4, [12, 15]),
           lift('seated-leg-curl', 3, [10, 15]),
           lift('triceps-pushdown', 3, [10, 15]),

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const hotelRoom: Family = {
   id: 'hotel-room',
@@ -126,7 +127,7 @@ export const hotelRoom: Family = {
           hold('hip-flexor-stretch', 1, 30),
           hold('open-book', 1, 30),
         ),
-        wed: day('See the town', steady('easy-run', 25, 'Easy pace: you should be able to chat.')),
+        wed: day('See the town', steady('easy-run', 25, NOTES.easyPace)),
         thu: day(
           'Before breakfast',
           rounds(
@@ -170,10 +171,7 @@ export const hotelRoom: Family = {
           lift('band-good-morning', 3, [12, 20]),
           lift('band-pallof-press', 3, [8, 12]),
         ),
-        tue: day(
-          'Easy run',
-          steady('easy-run', [22, 35], 'Easy pace: you should be able to chat.'),
-        ),
+        tue: day('Easy run', steady('easy-run', [22, 35], NOTES.easyPace)),
         thu: day(
           'Band and bodyweight',
           lift('band-squat', [3, 4], [12, 20]),
@@ -186,12 +184,8 @@ export const hotelRoom: Family = {
         sat: day(
           'Run with efforts',
           steady('easy-run', 10),
-          rounds(
-            [4, 6],
-            { restSec: 90 },
-            timed('tempo-run', 60, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('brisk-walk', 5, 'Ease off and let your breathing settle.'),
+          rounds([4, 6], { restSec: 90 }, timed('tempo-run', 60, NOTES.firmEffort)),
+          steady('brisk-walk', 5, NOTES.coolDown),
         ),
       },
     },

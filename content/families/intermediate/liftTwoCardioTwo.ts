@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const liftTwoCardioTwo: Family = {
   id: 'lift-two-cardio-two',
@@ -42,7 +43,7 @@ export const liftTwoCardioTwo: Family = {
         sat: day(
           'Bike intervals',
           rounds([6, 10], { restSec: 90 }, timed('bike-intervals', 60)),
-          steady('bike', 8, 'Ease off and let your breathing settle.'),
+          steady('bike', 8, NOTES.coolDown),
         ),
       },
     },
@@ -106,12 +107,8 @@ export const liftTwoCardioTwo: Family = {
         ),
         tue: day(
           'Rowing intervals',
-          rounds(
-            [7, 9],
-            { restSec: 75 },
-            timed('rower-intervals', 45, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 5, 'Ease off and let your breathing settle.'),
+          rounds([7, 9], { restSec: 75 }, timed('rower-intervals', 45, NOTES.hardEffort)),
+          steady('rower', 5, NOTES.coolDown),
         ),
         thu: day(
           'Strength pairs B',
@@ -129,10 +126,7 @@ export const liftTwoCardioTwo: Family = {
           ),
           lift('reverse-crunch', 2, [10, 16]),
         ),
-        sat: day(
-          'Brisk ride',
-          steady('bike', [22, 28], 'Push the pace until talking is an effort.'),
-        ),
+        sat: day('Brisk ride', steady('bike', [22, 28], NOTES.briskPace)),
       },
     },
     {
@@ -165,12 +159,8 @@ export const liftTwoCardioTwo: Family = {
         sun: day(
           'Ride with efforts',
           steady('bike', 15),
-          rounds(
-            [4, 6],
-            { restSec: 120 },
-            timed('bike-intervals', 120, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('bike', 5, 'Ease off and let your breathing settle.'),
+          rounds([4, 6], { restSec: 120 }, timed('bike-intervals', 120, NOTES.firmEffort)),
+          steady('bike', 5, NOTES.coolDown),
         ),
       },
     },
@@ -191,10 +181,7 @@ export const liftTwoCardioTwo: Family = {
           lift('hanging-knee-raise', 3, [8, 14]),
           hold('farmers-carry', 3, [30, 50]),
         ),
-        tue: day(
-          'Easy jog',
-          steady('treadmill-run', [25, 40], 'Easy pace: you should be able to chat.'),
-        ),
+        tue: day('Easy jog', steady('treadmill-run', [25, 40], NOTES.easyPace)),
         wed: day(
           'Deadlift day',
           lift('deadlift', 3, [6, 10]),

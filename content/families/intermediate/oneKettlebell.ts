@@ -1,4 +1,5 @@
-import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { day, type Family, hold, lift, reps, rounds, timed } from '../../programs/notation';
+import { furtherEditions } from './oneKettlebellEditions';
 
 export const oneKettlebell: Family = {
   id: 'one-kettlebell',
@@ -152,113 +153,6 @@ export const oneKettlebell: Family = {
         ),
       },
     },
-    {
-      id: 'one-kettlebell-walks',
-      title: 'Kettlebell and Country Walks',
-      intro: 'Two kettlebell days leave room for two good walks.',
-      weeks: 10,
-      cover: 'kettlebell-reverse-lunge',
-      walking: 80,
-      week: {
-        mon: day(
-          'Swing and squat',
-          rounds(
-            [2, 3],
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-swing', [12, 15]),
-            reps('kettlebell-floor-press', [8, 12]),
-          ),
-          rounds(
-            [3, 4],
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-goblet-squat', [8, 12]),
-            reps('kettlebell-row', [8, 12]),
-          ),
-          lift('bird-dog', 3, [8, 12]),
-        ),
-        wed: day('Brisk walk', steady('brisk-walk', [30, 45])),
-        fri: day(
-          'Lunge and press',
-          rounds(
-            [2, 3],
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-reverse-lunge', [8, 12]),
-            reps('push-up', [8, 16]),
-          ),
-          rounds(
-            3,
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-deadlift', [8, 12]),
-            reps('one-arm-doorway-row', [8, 14]),
-          ),
-          lift('kettlebell-press', 2, [6, 10]),
-          lift('plank-shoulder-tap', 3, [8, 12]),
-        ),
-        sun: day('Long walk', steady('brisk-walk', [40, 55])),
-      },
-    },
-    {
-      id: 'one-kettlebell-rope',
-      title: 'Bell and Rope',
-      intro: 'Skipping gets two short days of its own between three with the bell.',
-      weeks: 8,
-      cover: 'jump-rope',
-      walking: 120,
-      week: {
-        mon: day(
-          'Clean and squat',
-          lift('kettlebell-clean', 3, [6, 6]),
-          rounds(
-            3,
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-goblet-squat', [8, 12]),
-            reps('push-up', [8, 16]),
-          ),
-          lift('kettlebell-row', 3, [8, 12]),
-          lift('reverse-crunch', 3, [10, 16]),
-        ),
-        tue: day(
-          'Skipping',
-          rounds([10, 12], { restSec: 45 }, timed('jump-rope', [45, 60])),
-          steady('march', 4, 'Ease off and let your breathing settle.'),
-        ),
-        wed: day(
-          'Swing and press',
-          rounds(
-            2,
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-swing', [12, 15]),
-            reps('kettlebell-press', [6, 10]),
-          ),
-          lift('table-row', 3, [6, 12]),
-          hold('suitcase-carry', 3, [20, 35]),
-        ),
-        fri: day(
-          'Lunge and floor press',
-          rounds(
-            3,
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-reverse-lunge', [8, 12]),
-            reps('kettlebell-floor-press', [8, 12]),
-          ),
-          rounds(
-            [3, 4],
-            { restSec: 30, roundRestSec: [90, 60] },
-            reps('kettlebell-swing', [12, 15]),
-            reps('kettlebell-row', [8, 12]),
-          ),
-        ),
-        sat: day(
-          'Skipping and boxing',
-          rounds(
-            6,
-            { restSec: 20 },
-            timed('jump-rope', [45, 60]),
-            timed('shadow-boxing', [60, 75]),
-            timed('march', 45),
-          ),
-        ),
-      },
-    },
+    ...furtherEditions,
   ],
 };

@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const rowAndLift: Family = {
   id: 'row-and-lift',
@@ -41,12 +42,8 @@ export const rowAndLift: Family = {
         ),
         sat: day(
           'Rowing intervals',
-          rounds(
-            [6, 10],
-            { restSec: 90 },
-            timed('rower-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 8, 'Ease off and let your breathing settle.'),
+          rounds([6, 10], { restSec: 90 }, timed('rower-intervals', 60, NOTES.hardEffort)),
+          steady('rower', 8, NOTES.coolDown),
         ),
       },
     },
@@ -141,12 +138,8 @@ export const rowAndLift: Family = {
         ),
         wed: day(
           'Long pieces',
-          rounds(
-            [3, 4],
-            { restSec: 180 },
-            timed('rower-intervals', 240, 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('rower', 5, 'Ease off and let your breathing settle.'),
+          rounds([3, 4], { restSec: 180 }, timed('rower-intervals', 240, NOTES.firmEffort)),
+          steady('rower', 5, NOTES.coolDown),
         ),
         fri: day(
           'Back and hips',
@@ -158,12 +151,8 @@ export const rowAndLift: Family = {
         ),
         sat: day(
           'Short pieces',
-          rounds(
-            [8, 11],
-            { restSec: 90 },
-            timed('rower-intervals', 45, 'About 8 out of 10 for effort.'),
-          ),
-          steady('rower', 6, 'Ease off and let your breathing settle.'),
+          rounds([8, 11], { restSec: 90 }, timed('rower-intervals', 45, NOTES.hardEffort)),
+          steady('rower', 6, NOTES.coolDown),
         ),
       },
     },

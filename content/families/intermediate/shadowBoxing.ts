@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const shadowBoxing: Family = {
   id: 'shadow-boxing',
@@ -32,20 +33,8 @@ export const shadowBoxing: Family = {
         ),
         tue: day(
           'Jab and cross',
-          rounds(
-            4,
-            { restSec: 60 },
-            timed(
-              'shadow-boxing',
-              [120, 180],
-              'Jab and cross only, moving your feet between them.',
-            ),
-          ),
-          rounds(
-            4,
-            { restSec: 60 },
-            timed('shadow-boxing', [120, 180], 'Slip or duck after every combination.'),
-          ),
+          rounds(4, { restSec: 60 }, timed('shadow-boxing', [120, 180], NOTES.straightPunches)),
+          rounds(4, { restSec: 60 }, timed('shadow-boxing', [120, 180], NOTES.slips)),
         ),
         thu: day(
           'Band strength B',
@@ -58,18 +47,14 @@ export const shadowBoxing: Family = {
         ),
         sat: day(
           'Combinations',
-          rounds(
-            5,
-            { restSec: 60 },
-            timed('shadow-boxing', [120, 180], 'Add hooks and uppercuts, in threes and fours.'),
-          ),
+          rounds(5, { restSec: 60 }, timed('shadow-boxing', [120, 180], NOTES.hooks)),
           rounds(
             4,
             { restSec: 15 },
             timed('mountain-climber', [30, 45]),
             timed('skater-hop', [30, 45]),
           ),
-          steady('march', 3, 'Ease off and let your breathing settle.'),
+          steady('march', 3, NOTES.coolDown),
         ),
       },
     },
@@ -92,28 +77,12 @@ export const shadowBoxing: Family = {
             reps('one-arm-doorway-row', [8, 14]),
             reps('single-leg-glute-bridge', [8, 14]),
           ),
-          rounds(
-            3,
-            { restSec: 45 },
-            timed('shadow-boxing', [90, 120], 'Jab and cross only, moving your feet between them.'),
-          ),
+          rounds(3, { restSec: 45 }, timed('shadow-boxing', [90, 120], NOTES.straightPunches)),
         ),
         tue: day(
           'Eight rounds',
-          rounds(
-            4,
-            { restSec: 60 },
-            timed(
-              'shadow-boxing',
-              [120, 150],
-              'Jab and cross only, moving your feet between them.',
-            ),
-          ),
-          rounds(
-            4,
-            { restSec: 60 },
-            timed('shadow-boxing', [120, 150], 'Add hooks and uppercuts, in threes and fours.'),
-          ),
+          rounds(4, { restSec: 60 }, timed('shadow-boxing', [120, 150], NOTES.straightPunches)),
+          rounds(4, { restSec: 60 }, timed('shadow-boxing', [120, 150], NOTES.hooks)),
         ),
         thu: day(
           'Fighter’s circuit B',
@@ -125,11 +94,7 @@ export const shadowBoxing: Family = {
             reps('table-row', [8, 12]),
             reps('reverse-crunch', [10, 16]),
           ),
-          rounds(
-            3,
-            { restSec: 45 },
-            timed('shadow-boxing', [90, 120], 'Slip or duck after every combination.'),
-          ),
+          rounds(3, { restSec: 45 }, timed('shadow-boxing', [90, 120], NOTES.slips)),
         ),
         sat: day(
           'Rounds and footwork',
@@ -163,11 +128,7 @@ export const shadowBoxing: Family = {
         tue: day(
           'Rope and rounds',
           rounds([4, 6], { restSec: 30 }, timed('jump-rope', 60)),
-          rounds(
-            6,
-            { restSec: 60 },
-            timed('shadow-boxing', [150, 180], 'Add hooks and uppercuts, in threes and fours.'),
-          ),
+          rounds(6, { restSec: 60 }, timed('shadow-boxing', [150, 180], NOTES.hooks)),
         ),
         thu: day(
           'Dumbbell strength B',
@@ -180,11 +141,7 @@ export const shadowBoxing: Family = {
         ),
         fri: day(
           'Rounds and burpees',
-          rounds(
-            [6, 8],
-            { restSec: 60 },
-            timed('shadow-boxing', [150, 180], 'Slip or duck after every combination.'),
-          ),
+          rounds([6, 8], { restSec: 60 }, timed('shadow-boxing', [150, 180], NOTES.slips)),
           rounds([4, 5], { restSec: 40 }, timed('burpee', 20)),
         ),
         sun: day('Roadwork', steady('easy-run', [25, 45])),
@@ -208,11 +165,7 @@ export const shadowBoxing: Family = {
         ),
         wed: day(
           'Straight punches',
-          rounds(
-            [10, 11],
-            { restSec: 45 },
-            timed('shadow-boxing', 90, 'Jab and cross only, moving your feet between them.'),
-          ),
+          rounds([10, 11], { restSec: 45 }, timed('shadow-boxing', 90, NOTES.straightPunches)),
           hold('wall-slide', 1, [40, 50]),
         ),
         fri: day(
@@ -226,16 +179,8 @@ export const shadowBoxing: Family = {
         ),
         sat: day(
           'Hooks and slips',
-          rounds(
-            5,
-            { restSec: 45 },
-            timed('shadow-boxing', [90, 100], 'Add hooks and uppercuts, in threes and fours.'),
-          ),
-          rounds(
-            5,
-            { restSec: 45 },
-            timed('shadow-boxing', [90, 100], 'Slip or duck after every combination.'),
-          ),
+          rounds(5, { restSec: 45 }, timed('shadow-boxing', [90, 100], NOTES.hooks)),
+          rounds(5, { restSec: 45 }, timed('shadow-boxing', [90, 100], NOTES.slips)),
           hold('open-book', 1, [30, 40]),
         ),
       },
@@ -255,28 +200,12 @@ export const shadowBoxing: Family = {
           lift('kettlebell-floor-press', 3, [8, 12]),
           lift('kettlebell-row', 3, [8, 12]),
           hold('suitcase-carry', 3, [20, 35]),
-          rounds(
-            3,
-            { restSec: 45 },
-            timed('shadow-boxing', 120, 'Jab and cross only, moving your feet between them.'),
-          ),
+          rounds(3, { restSec: 45 }, timed('shadow-boxing', 120, NOTES.straightPunches)),
         ),
         wed: day(
           'Ten rounds',
-          rounds(
-            5,
-            { restSec: 45 },
-            timed(
-              'shadow-boxing',
-              [120, 180],
-              'Jab and cross only, moving your feet between them.',
-            ),
-          ),
-          rounds(
-            5,
-            { restSec: 45 },
-            timed('shadow-boxing', [120, 180], 'Add hooks and uppercuts, in threes and fours.'),
-          ),
+          rounds(5, { restSec: 45 }, timed('shadow-boxing', [120, 180], NOTES.straightPunches)),
+          rounds(5, { restSec: 45 }, timed('shadow-boxing', [120, 180], NOTES.hooks)),
         ),
         fri: day(
           'Clean and lunge',
@@ -289,11 +218,7 @@ export const shadowBoxing: Family = {
         ),
         sun: day(
           'Rounds and a walk',
-          rounds(
-            4,
-            { restSec: 60 },
-            timed('shadow-boxing', [120, 180], 'Slip or duck after every combination.'),
-          ),
+          rounds(4, { restSec: 60 }, timed('shadow-boxing', [120, 180], NOTES.slips)),
           steady('brisk-walk', [18, 30]),
         ),
       },

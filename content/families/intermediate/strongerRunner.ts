@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const strongerRunner: Family = {
   id: 'stronger-runner',
@@ -30,18 +31,11 @@ export const strongerRunner: Family = {
           lift('single-leg-calf-raise', 3, [12, 20]),
           hold('side-plank', 3, [20, 35]),
         ),
-        tue: day(
-          'Easy run',
-          steady('treadmill-run', [22, 32], 'Easy pace: you should be able to chat.'),
-        ),
+        tue: day('Easy run', steady('treadmill-run', [22, 32], NOTES.easyPace)),
         wed: day(
           'Intervals',
-          rounds(
-            [5, 7],
-            { restSec: 90 },
-            timed('treadmill-intervals', 90, 'About 8 out of 10 for effort.'),
-          ),
-          steady('treadmill-run', 8, 'Ease off and let your breathing settle.'),
+          rounds([5, 7], { restSec: 90 }, timed('treadmill-intervals', 90, NOTES.hardEffort)),
+          steady('treadmill-run', 8, NOTES.coolDown),
         ),
         fri: day(
           'Hips and calves',
@@ -52,10 +46,7 @@ export const strongerRunner: Family = {
           lift('machine-calf-raise', 3, [10, 15]),
           lift('dead-bug', 3, [8, 12]),
         ),
-        sun: day(
-          'Long run',
-          steady('treadmill-run', [35, 55], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long run', steady('treadmill-run', [35, 55], NOTES.easyPace)),
       },
     },
     {
@@ -68,7 +59,7 @@ export const strongerRunner: Family = {
       week: {
         mon: day(
           'Jumps and squats',
-          lift('box-jump', 3, [6, 6], 'Make every rep fast, and stop if you slow down.'),
+          lift('box-jump', 3, [6, 6], NOTES.fastReps),
           lift('back-squat', [3, 4], [6, 10]),
           lift('push-up', 3, [8, 16]),
           lift('inverted-row', 3, [6, 12]),
@@ -77,21 +68,13 @@ export const strongerRunner: Family = {
         ),
         tue: day(
           'Short intervals',
-          rounds(
-            [7, 10],
-            { restSec: 90 },
-            timed('treadmill-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
-          steady('treadmill-run', 6, 'Ease off and let your breathing settle.'),
+          rounds([7, 10], { restSec: 90 }, timed('treadmill-intervals', 60, NOTES.hardEffort)),
+          steady('treadmill-run', 6, NOTES.coolDown),
         ),
         thu: day(
           'Threshold run',
-          rounds(
-            3,
-            { restSec: 120 },
-            timed('treadmill-intervals', [240, 360], 'Firm but controlled: about 7 out of 10.'),
-          ),
-          steady('treadmill-run', 6, 'Ease off and let your breathing settle.'),
+          rounds(3, { restSec: 120 }, timed('treadmill-intervals', [240, 360], NOTES.firmEffort)),
+          steady('treadmill-run', 6, NOTES.coolDown),
         ),
         fri: day(
           'Hinge and lunge',
@@ -102,10 +85,7 @@ export const strongerRunner: Family = {
           lift('single-leg-calf-raise', 3, [12, 20]),
           lift('pallof-press', 3, [8, 12]),
         ),
-        sun: day(
-          'Easy run',
-          steady('treadmill-run', [30, 40], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Easy run', steady('treadmill-run', [30, 40], NOTES.easyPace)),
       },
     },
     {
@@ -125,10 +105,7 @@ export const strongerRunner: Family = {
           lift('hip-abduction', 2, [10, 15]),
           lift('bird-dog', 3, [8, 12]),
         ),
-        wed: day(
-          'Easy run',
-          steady('treadmill-run', [22, 38], 'Easy pace: you should be able to chat.'),
-        ),
+        wed: day('Easy run', steady('treadmill-run', [22, 38], NOTES.easyPace)),
         fri: day(
           'Machines for runners B',
           lift('hack-squat', [3, 4], [8, 12]),
@@ -138,10 +115,7 @@ export const strongerRunner: Family = {
           lift('machine-calf-raise', 3, [10, 15]),
           hold('side-plank', 3, [20, 35]),
         ),
-        sun: day(
-          'Long run',
-          steady('treadmill-run', [32, 56], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long run', steady('treadmill-run', [32, 56], NOTES.easyPace)),
       },
     },
     {
@@ -158,7 +132,7 @@ export const strongerRunner: Family = {
           lift('dumbbell-bench-press', [3, 4], [8, 12]),
           lift('seated-cable-row', [3, 4], [8, 12]),
           lift('dumbbell-romanian-deadlift', 3, [8, 12]),
-          steady('treadmill-run', [15, 20], 'Easy pace: you should be able to chat.'),
+          steady('treadmill-run', [15, 20], NOTES.easyPace),
         ),
         thu: day(
           'Lift, then run fast',
@@ -167,16 +141,9 @@ export const strongerRunner: Family = {
           lift('lat-pulldown', [3, 4], [8, 12]),
           lift('sliding-leg-curl', 3, [6, 12]),
           hold('hollow-hold', 3, [20, 35]),
-          rounds(
-            [4, 6],
-            { restSec: 90 },
-            timed('treadmill-intervals', 60, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([4, 6], { restSec: 90 }, timed('treadmill-intervals', 60, NOTES.hardEffort)),
         ),
-        sun: day(
-          'Long run',
-          steady('treadmill-run', [35, 45], 'Easy pace: you should be able to chat.'),
-        ),
+        sun: day('Long run', steady('treadmill-run', [35, 45], NOTES.easyPace)),
       },
     },
     {
@@ -197,7 +164,7 @@ export const strongerRunner: Family = {
           lift('machine-calf-raise', 3, [10, 15]),
           lift('hanging-knee-raise', 3, [8, 14]),
         ),
-        tue: day('Easy ride', steady('bike', [30, 45], 'Easy pace: you should be able to chat.')),
+        tue: day('Easy ride', steady('bike', [30, 45], NOTES.easyPace)),
         wed: day(
           'Hinge strength',
           lift('trap-bar-deadlift', 3, [6, 10]),

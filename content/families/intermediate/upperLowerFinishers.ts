@@ -1,4 +1,5 @@
 import { day, type Family, hold, lift, reps, rounds, steady, timed } from '../../programs/notation';
+import { NOTES } from '../notes';
 
 export const upperLowerFinishers: Family = {
   id: 'upper-lower-finishers',
@@ -125,11 +126,7 @@ export const upperLowerFinishers: Family = {
             reps('seated-dumbbell-press', [8, 12]),
             reps('lat-pulldown', [8, 12]),
           ),
-          rounds(
-            [5, 7],
-            { restSec: 45 },
-            timed('rower-intervals', 30, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([5, 7], { restSec: 45 }, timed('rower-intervals', 30, NOTES.hardEffort)),
         ),
         tue: day(
           'Lower pairs A',
@@ -145,11 +142,7 @@ export const upperLowerFinishers: Family = {
             reps('dumbbell-reverse-lunge', [8, 12]),
             reps('reverse-crunch', [10, 16]),
           ),
-          rounds(
-            [5, 7],
-            { restSec: 45 },
-            timed('rower-intervals', 30, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([5, 7], { restSec: 45 }, timed('rower-intervals', 30, NOTES.hardEffort)),
         ),
         thu: day(
           'Upper pairs B',
@@ -165,11 +158,7 @@ export const upperLowerFinishers: Family = {
             reps('push-up', [8, 15]),
             reps('lat-pulldown', [8, 12]),
           ),
-          rounds(
-            [5, 7],
-            { restSec: 45 },
-            timed('rower-intervals', 30, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([5, 7], { restSec: 45 }, timed('rower-intervals', 30, NOTES.hardEffort)),
         ),
         fri: day(
           'Lower pairs B',
@@ -185,11 +174,7 @@ export const upperLowerFinishers: Family = {
             reps('dumbbell-step-up', [8, 12]),
             reps('pallof-press', [8, 12]),
           ),
-          rounds(
-            [5, 7],
-            { restSec: 45 },
-            timed('rower-intervals', 30, 'About 8 out of 10 for effort.'),
-          ),
+          rounds([5, 7], { restSec: 45 }, timed('rower-intervals', 30, NOTES.hardEffort)),
         ),
       },
     },
