@@ -44,6 +44,12 @@ test('another family that fits comes before a second edition, and a near miss af
   ).toEqual([['first'], ['other'], ['second']]);
 });
 
+test("a family's general edition wins a close call with a specialised one", () => {
+  const general = aProgram('ladders', { minutes: 25 });
+  const specialised = aProgram('ladders-for-arms', { familyId: 'ladders' });
+  expect(found([specialised, general])).toEqual([['ladders'], ['ladders-for-arms']]);
+});
+
 test('near misses say what they miss, the smallest first', () => {
   expect(
     found([

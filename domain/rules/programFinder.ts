@@ -70,7 +70,8 @@ function assess(program: ProgramSummary, wishes: Wishes): Candidate {
     program,
     misses: WISHES.filter((wish) => missed[wish] > 0),
     shortfall: WISHES.reduce((sum, wish) => sum + missed[wish], 0),
-    slack: slack(program, wishes),
+    // A family is named after its most general edition, which wins a close call.
+    slack: slack(program, wishes) + (program.id === program.familyId ? 0 : 0.5),
   };
 }
 
