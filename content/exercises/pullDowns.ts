@@ -40,7 +40,10 @@ export const pullDowns = variations(
       load: 'assisted',
       setUp:
         'Choose a counterweight, take the handles and kneel on the pad. More weight makes it easier.',
-      cues: ['Pull until your chin is above your hands.', 'Lower until your arms are straight.'],
+      cues: [
+        'Pull until your chin is above your hands.',
+        'Let the pad sink until you hang from straight arms.',
+      ],
       swaps: ['lat-pulldown', 'band-assisted-pull-up', 'band-pulldown'],
     },
     'band-assisted-pull-up': {

@@ -48,7 +48,10 @@ export const rows = variations(
       name: 'Backpack row',
       equipment: ['backpack'],
       setUp: 'Hinge forward with a flat back, holding a packed backpack by its sides.',
-      cues: ['Pull it to your lower ribs.', 'Keep your trunk at the same angle throughout.'],
+      cues: [
+        'Pull it to your stomach, elbows close.',
+        'Keep your trunk at the same angle throughout.',
+      ],
       swaps: ['dumbbell-bent-over-row', 'band-row', 'doorway-row'],
     },
     'dumbbell-bent-over-row': {

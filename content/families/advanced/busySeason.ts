@@ -57,13 +57,13 @@ export const busySeason: Family = {
         mon: day(
           'Bench and row',
           lift('bench-press', 4, [5, 8]),
-          lift('barbell-row', 4, [5, 8]),
+          lift('barbell-row', 4, [6, 10]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
         tue: day(
           'Squat and hinge',
           lift('back-squat', 4, [5, 8]),
-          lift('romanian-deadlift', 4, [5, 8]),
+          lift('romanian-deadlift', 4, [6, 10]),
         ),
         thu: day(
           'Incline and pull-up',
@@ -125,7 +125,7 @@ export const busySeason: Family = {
           rounds(
             4,
             { restSec: 30, roundRestSec: 90 },
-            reps('front-squat', [8, 12]),
+            reps('dumbbell-front-squat', [8, 12]),
             reps('chin-up', [6, 9]),
           ),
           rounds(
@@ -142,13 +142,13 @@ export const busySeason: Family = {
           rounds(
             4,
             { restSec: 30, roundRestSec: 90 },
-            reps('trap-bar-deadlift', [8, 12]),
+            reps('leg-press', [8, 12]),
             reps('dip', [8, 11]),
           ),
           rounds(
             4,
             { restSec: 30, roundRestSec: 90 },
-            reps('dumbbell-walking-lunge', [8, 12]),
+            reps('dumbbell-hip-thrust', [8, 12]),
             reps('chest-supported-row', [8, 12]),
           ),
           lift('reverse-crunch', 2, [10, 13]),

@@ -55,11 +55,11 @@ export const furtherEditions: Edition[] = [
     week: {
       mon: day(
         'Chest and back A',
-        lift('incline-dumbbell-press', [3, 4], [8, 12]),
-        lift('chest-supported-row', 4, [8, 12]),
+        lift('incline-dumbbell-press', 4, [8, 12]),
+        lift('chest-supported-row', 3, [8, 12]),
         lift('diamond-push-up', 3, [8, 15]),
         lift('chin-up', [3, 4], [6, 12]),
-        lift('dumbbell-fly', 3, [10, 15]),
+        lift('dumbbell-fly', [2, 3], [10, 15]),
       ),
       tue: day(
         'Legs A',
@@ -73,16 +73,16 @@ export const furtherEditions: Edition[] = [
         'Shoulders and arms',
         lift('dumbbell-shoulder-press', [3, 4], [8, 12]),
         lift('lateral-raise', [3, 4], [12, 20]),
-        lift('dumbbell-curl', [2, 3], [10, 15]),
-        lift('lying-triceps-extension', [3, 4], [10, 15]),
+        lift('dumbbell-curl', [3, 4], [10, 15]),
+        lift('lying-triceps-extension', [2, 3], [10, 15]),
         lift('hammer-curl', [3, 4], [10, 15]),
         lift('overhead-triceps-extension', [3, 4], [10, 15]),
       ),
       fri: day(
         'Chest and back B',
         lift('dumbbell-bench-press', [3, 4], [8, 12]),
-        lift('pull-up', [3, 4], [6, 12]),
-        lift('dumbbell-bent-over-row', 3, [8, 12]),
+        lift('pull-up', 4, [6, 12]),
+        lift('dumbbell-bent-over-row', [3, 4], [8, 12]),
         lift('rear-delt-fly', 3, [12, 20]),
         lift('dumbbell-curl', [3, 4], [10, 15]),
       ),
@@ -106,9 +106,9 @@ export const furtherEditions: Edition[] = [
       mon: day(
         'Press and pull-up',
         lift('kettlebell-floor-press', [3, 4], [8, 12]),
-        lift('pull-up', [3, 4], [6, 12]),
+        lift('pull-up', 4, [6, 12]),
         lift('kettlebell-press', [2, 3], [6, 10]),
-        lift('kettlebell-row', 4, [8, 12]),
+        lift('kettlebell-row', [3, 4], [8, 12]),
         lift('decline-push-up', 3, [8, 15]),
       ),
       tue: day(
@@ -125,7 +125,7 @@ export const furtherEditions: Edition[] = [
         lift('kettlebell-row', 4, [8, 12]),
         lift('diamond-push-up', 3, [8, 15]),
         lift('chin-up', [3, 4], [6, 12]),
-        lift('prone-y-raise', [3, 4], [10, 16]),
+        lift('prone-y-raise', 3, [10, 16]),
       ),
       fri: day(
         'Split squat and deadlift',

@@ -69,7 +69,7 @@ export const hillsAndDumbbells: Family = {
       week: {
         mon: day(
           'Lift, then run easy',
-          lift('goblet-squat', [3, 4], [6, 12]),
+          lift('goblet-squat', 3, [6, 12]),
           lift('dumbbell-floor-press', [3, 4], [6, 12]),
           lift('dumbbell-bent-over-row', 3, [8, 12]),
           lift('dumbbell-glute-bridge', 3, [8, 12]),
@@ -77,10 +77,10 @@ export const hillsAndDumbbells: Family = {
         ),
         wed: day(
           'Lift, then climb',
-          lift('dumbbell-romanian-deadlift', [3, 4], [6, 12]),
+          lift('dumbbell-romanian-deadlift', 3, [6, 12]),
           lift('one-arm-dumbbell-row', [3, 4], [8, 12]),
           lift('push-up', 3, [12, 22]),
-          lift('dumbbell-split-squat', 2, [8, 12]),
+          lift('dumbbell-split-squat', 3, [8, 12]),
           rounds([5, 7], { restSec: 105 }, timed('hill-run', 45, NOTES.hardEffort)),
         ),
         fri: day(
@@ -88,7 +88,7 @@ export const hillsAndDumbbells: Family = {
           lift('dumbbell-walking-lunge', [3, 4], [8, 12]),
           lift('dumbbell-bent-over-row', [3, 4], [6, 12]),
           lift('diamond-push-up', 3, [8, 15]),
-          lift('single-leg-hip-thrust', 2, [10, 15]),
+          lift('single-leg-hip-thrust', 3, [10, 15]),
           hold('plank', 3, [40, 60]),
           steady('easy-run', [15, 22]),
         ),
@@ -105,8 +105,8 @@ export const hillsAndDumbbells: Family = {
       week: {
         mon: day(
           'Steps and presses',
-          lift('dumbbell-step-up', 4, [8, 12]),
-          lift('dumbbell-bench-press', [3, 4], [6, 12]),
+          lift('dumbbell-step-up', [3, 4], [8, 12]),
+          lift('dumbbell-bench-press', 4, [6, 12]),
           lift('chest-supported-row', 4, [8, 12]),
           lift('dumbbell-hip-thrust', 3, [8, 12]),
           lift('single-leg-calf-raise', 3, [12, 22]),
@@ -118,9 +118,9 @@ export const hillsAndDumbbells: Family = {
         ),
         thu: day(
           'Split squats and rows',
-          lift('dumbbell-bulgarian-split-squat', [3, 4], [8, 12]),
+          lift('dumbbell-bulgarian-split-squat', 4, [8, 12]),
           lift('incline-dumbbell-press', [3, 4], [6, 12]),
-          lift('one-arm-dumbbell-row', 3, [8, 12]),
+          lift('one-arm-dumbbell-row', [3, 4], [8, 12]),
           lift('nordic-curl', 2, [5, 8]),
           hold('farmers-carry', 3, [40, 60]),
         ),
@@ -129,7 +129,7 @@ export const hillsAndDumbbells: Family = {
           lift('dumbbell-single-leg-deadlift', 3, [8, 12]),
           lift('dumbbell-reverse-lunge', [3, 4], [8, 12]),
           lift('push-up', 3, [12, 22]),
-          lift('dumbbell-bent-over-row', [3, 4], [8, 12]),
+          lift('dumbbell-bent-over-row', 3, [8, 12]),
           hold('side-plank', 3, [30, 45]),
         ),
         sun: day('Long pack walk', steady('pack-walk', [45, 68], NOTES.packWeight)),
@@ -184,13 +184,13 @@ export const hillsAndDumbbells: Family = {
           'Jumps and pairs',
           lift('broad-jump', 3, [5, 5], NOTES.fastReps),
           rounds(
-            2,
+            4,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('goblet-squat', [8, 12]),
             reps('dumbbell-bent-over-row', [8, 12]),
           ),
           rounds(
-            4,
+            2,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('dumbbell-floor-press', [8, 12]),
             reps('dumbbell-romanian-deadlift', [8, 12]),
@@ -226,13 +226,13 @@ export const hillsAndDumbbells: Family = {
         sun: day(
           'Lunges and pairs',
           rounds(
-            4,
+            2,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('dumbbell-reverse-lunge', [8, 12]),
             reps('dumbbell-bent-over-row', [8, 12]),
           ),
           rounds(
-            2,
+            3,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('decline-push-up', [8, 13]),
             reps('sliding-leg-curl', [8, 13]),

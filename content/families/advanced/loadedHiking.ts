@@ -151,8 +151,8 @@ export const loadedHiking: Family = {
       week: {
         mon: day(
           'Split squats and pull-ups',
-          lift('bulgarian-split-squat', 3, [10, 15]),
-          lift('pull-up', 4, [6, 12]),
+          lift('bulgarian-split-squat', 4, [10, 15]),
+          lift('pull-up', [3, 4], [6, 12]),
           lift('decline-push-up', 3, [8, 15]),
           lift('sliding-leg-curl', 2, [8, 15]),
           lift('single-leg-calf-raise', 3, [12, 22]),
@@ -165,17 +165,17 @@ export const loadedHiking: Family = {
         wed: day(
           'Steps and rows',
           lift('step-up', [3, 4], [10, 15]),
-          lift('table-row', [3, 4], [8, 15]),
+          lift('table-row', 4, [8, 15]),
           lift('push-up', 3, [12, 22]),
           lift('single-leg-hip-thrust', 2, [10, 15]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
         fri: day(
           'Lunges and chin-ups',
-          lift('reverse-lunge', 3, [10, 15]),
+          lift('reverse-lunge', [3, 4], [10, 15]),
           lift('chin-up', [3, 4], [6, 12]),
           lift('pike-push-up', 3, [8, 15]),
-          lift('single-leg-deadlift', 3, [10, 15]),
+          lift('single-leg-deadlift', 2, [10, 15]),
           hold('side-plank', 3, [30, 45]),
         ),
         sun: day(

@@ -68,9 +68,9 @@ export const ropeAndBodyweight: Family = {
       week: {
         mon: day(
           'Archers and pistols',
-          lift('archer-push-up', [3, 4], [5, 9]),
+          lift('archer-push-up', 3, [5, 9]),
           lift('pistol-squat', [3, 4], [5, 9]),
-          lift('table-row', 3, [8, 15]),
+          lift('table-row', 4, [8, 15]),
           lift('single-leg-hip-thrust', 3, [10, 15]),
           hold('hollow-hold', 3, [30, 45]),
         ),
@@ -89,15 +89,15 @@ export const ropeAndBodyweight: Family = {
         wed: day(
           'Pike presses and lunges',
           lift('pike-push-up', 2, [8, 15]),
-          lift('one-arm-doorway-row', [3, 4], [10, 15]),
+          lift('one-arm-doorway-row', 3, [10, 15]),
           lift('reverse-lunge', 3, [10, 15]),
           lift('push-up', 2, [12, 22]),
           lift('sliding-leg-curl', 3, [8, 15]),
         ),
         fri: day(
           'Diamonds and split squats',
-          lift('diamond-push-up', 3, [8, 15]),
-          lift('table-row', 4, [8, 15]),
+          lift('diamond-push-up', [3, 4], [8, 15]),
+          lift('table-row', [3, 4], [8, 15]),
           lift('bulgarian-split-squat', 3, [10, 15]),
           lift('single-leg-deadlift', 3, [10, 15]),
           lift('prone-y-raise', 2, [10, 16]),

@@ -33,7 +33,7 @@ export const splitAndSteady: Family = {
         tue: day(
           'Lower A',
           lift('back-squat', 4, [5, 8]),
-          lift('romanian-deadlift', 2, [5, 8]),
+          lift('romanian-deadlift', 3, [6, 10]),
           lift('leg-extension', 3, [10, 15]),
           lift('seated-leg-curl', 2, [10, 15]),
           lift('machine-calf-raise', 3, [10, 15]),
@@ -52,7 +52,7 @@ export const splitAndSteady: Family = {
         fri: day(
           'Lower B',
           lift('hack-squat', 3, [8, 12]),
-          lift('hip-thrust', 3, [5, 8]),
+          lift('hip-thrust', 2, [8, 12]),
           lift('dumbbell-walking-lunge', 3, [8, 12]),
           lift('lying-leg-curl', 2, [10, 15]),
           lift('cable-crunch', 3, [10, 15]),
@@ -117,7 +117,7 @@ export const splitAndSteady: Family = {
         mon: day(
           'Upper and walk',
           lift('incline-bench-press', 4, [5, 8]),
-          lift('barbell-row', 4, [5, 8]),
+          lift('barbell-row', 4, [6, 10]),
           lift('dip', 3, [8, 15]),
           lift('chin-up', 3, [6, 12]),
           lift('lateral-raise', 3, [10, 15]),
@@ -125,7 +125,7 @@ export const splitAndSteady: Family = {
         ),
         tue: day(
           'Lower and ride',
-          lift('front-squat', 3, [5, 8]),
+          lift('front-squat', 4, [5, 8]),
           lift('dumbbell-romanian-deadlift', 3, [8, 12]),
           lift('leg-press', 3, [8, 12]),
           hold('hollow-hold', 3, [30, 45]),
@@ -142,8 +142,8 @@ export const splitAndSteady: Family = {
         ),
         fri: day(
           'Hips and ride',
-          lift('hip-thrust', 3, [5, 8]),
-          lift('dumbbell-bulgarian-split-squat', 4, [8, 12]),
+          lift('hip-thrust', 3, [8, 12]),
+          lift('dumbbell-bulgarian-split-squat', 3, [8, 12]),
           lift('leg-extension', 3, [10, 15]),
           lift('seated-leg-curl', 3, [10, 15]),
           lift('reverse-crunch', 3, [10, 16]),
@@ -161,7 +161,7 @@ export const splitAndSteady: Family = {
       week: {
         mon: day(
           'Glutes and quadriceps',
-          lift('hip-thrust', 3, [5, 8]),
+          lift('hip-thrust', 3, [8, 12]),
           lift('back-squat', 3, [5, 8]),
           lift('dumbbell-reverse-lunge', 2, [8, 12]),
           lift('hip-abduction', 2, [10, 15]),
@@ -172,15 +172,15 @@ export const splitAndSteady: Family = {
           lift('incline-dumbbell-press', 4, [8, 12]),
           lift('lat-pulldown', 4, [8, 12]),
           lift('seated-dumbbell-press', 3, [8, 12]),
-          lift('seated-cable-row', 4, [8, 12]),
+          lift('seated-cable-row', 3, [8, 12]),
           lift('pec-deck', 3, [10, 15]),
         ),
         wed: day('Stair climber', steady('stair-climber', [28, 42])),
         fri: day(
           'Hamstrings and upper body',
-          lift('romanian-deadlift', 3, [5, 8]),
+          lift('romanian-deadlift', 3, [6, 10]),
           lift('leg-press', 3, [8, 12]),
-          lift('dumbbell-bench-press', 4, [8, 12]),
+          lift('dumbbell-bench-press', 3, [8, 12]),
           lift('machine-row', 3, [8, 12]),
           lift('cable-kickback', 2, [10, 15]),
           lift('lateral-raise', 3, [10, 15]),
@@ -215,7 +215,7 @@ export const splitAndSteady: Family = {
         wed: day(
           'Legs',
           lift('hack-squat', 4, [8, 12]),
-          lift('romanian-deadlift', 4, [5, 8]),
+          lift('romanian-deadlift', 4, [6, 10]),
           lift('leg-extension', 3, [10, 15]),
           lift('lying-leg-curl', 3, [10, 15]),
           lift('hanging-knee-raise', 3, [10, 15]),

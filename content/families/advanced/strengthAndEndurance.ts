@@ -24,8 +24,8 @@ export const strengthAndEndurance: Family = {
       week: {
         mon: day(
           'Squat and bench',
-          lift('back-squat', 3, [4, 10]),
-          lift('bench-press', [3, 4], [4, 10]),
+          lift('back-squat', [3, 4], [4, 10]),
+          lift('bench-press', 4, [4, 10]),
           lift('chest-supported-row', 3, [8, 12]),
           lift('seated-leg-curl', 2, [10, 15]),
           hold('plank', 3, [40, 60]),
@@ -35,7 +35,7 @@ export const strengthAndEndurance: Family = {
           'Deadlift and press',
           lift('deadlift', 3, [4, 8]),
           lift('overhead-press', [3, 4], [4, 8]),
-          lift('pull-up', [3, 4], [6, 12]),
+          lift('pull-up', 4, [6, 12]),
           lift('dumbbell-reverse-lunge', 3, [8, 12]),
         ),
         thu: day(
@@ -46,7 +46,7 @@ export const strengthAndEndurance: Family = {
         fri: day(
           'Bench and front squat',
           lift('bench-press', [3, 4], [4, 10]),
-          lift('front-squat', [3, 4], [4, 10]),
+          lift('front-squat', 3, [4, 10]),
           lift('seated-cable-row', 3, [8, 12]),
           lift('back-extension', 2, [12, 22]),
           lift('hanging-knee-raise', 3, [10, 16]),
@@ -133,7 +133,7 @@ export const strengthAndEndurance: Family = {
       week: {
         mon: day(
           'Front squat and row',
-          lift('front-squat', [3, 4], [4, 8]),
+          lift('front-squat', 3, [4, 8]),
           lift('barbell-row', [3, 4], [6, 10]),
           lift('dip', 3, [8, 15]),
           lift('back-extension', 2, [12, 22]),
@@ -155,7 +155,7 @@ export const strengthAndEndurance: Family = {
         fri: day(
           'Bench and leg press',
           lift('bench-press', [3, 4], [4, 8]),
-          lift('leg-press', 3, [6, 10]),
+          lift('leg-press', [3, 4], [6, 10]),
           lift('one-arm-dumbbell-row', 3, [8, 12]),
           lift('lying-leg-curl', 2, [10, 15]),
           lift('cable-crunch', 3, [10, 15]),
@@ -183,7 +183,7 @@ export const strengthAndEndurance: Family = {
         tue: day(
           'Squat and hinge',
           lift('back-squat', [3, 4], [5, 8]),
-          lift('romanian-deadlift', 3, [5, 8]),
+          lift('romanian-deadlift', 3, [6, 10]),
           lift('leg-extension', 3, [10, 15]),
           lift('pallof-press', 3, [8, 12]),
         ),
@@ -197,9 +197,9 @@ export const strengthAndEndurance: Family = {
         ),
         fri: day(
           'Trap bar and lunge',
-          lift('trap-bar-deadlift', 2, [5, 8]),
-          lift('dumbbell-reverse-lunge', [3, 4], [8, 12]),
-          lift('seated-leg-curl', 3, [10, 15]),
+          lift('trap-bar-deadlift', 3, [5, 8]),
+          lift('dumbbell-reverse-lunge', 3, [8, 12]),
+          lift('seated-leg-curl', 2, [10, 15]),
           hold('farmers-carry', 3, [40, 60]),
         ),
         sat: day(

@@ -23,7 +23,7 @@ export const strengthAndSize: Family = {
         mon: day(
           'Heavy upper',
           lift('bench-press', [3, 4], [3, 7]),
-          lift('barbell-row', [3, 4], [6, 10]),
+          lift('barbell-row', 4, [6, 10]),
           lift('overhead-press', 4, [8, 12]),
           lift('pull-up', 4, [6, 12]),
           lift('triceps-pushdown', 3, [10, 15]),
@@ -31,9 +31,9 @@ export const strengthAndSize: Family = {
         tue: day(
           'Heavy lower',
           lift('back-squat', [3, 4], [3, 7]),
-          lift('deadlift', 3, [3, 7]),
+          lift('deadlift', 4, [3, 7]),
           lift('leg-press', 4, [8, 12]),
-          lift('seated-leg-curl', 3, [10, 15]),
+          lift('seated-leg-curl', 2, [10, 15]),
           lift('hanging-knee-raise', 3, [10, 16]),
         ),
         thu: day(
@@ -110,26 +110,26 @@ export const strengthAndSize: Family = {
       week: {
         mon: day(
           'Heavy bench',
-          lift('bench-press', [3, 4], [3, 7]),
+          lift('bench-press', 4, [3, 7]),
           lift('barbell-row', [3, 4], [6, 10]),
           lift('lat-pulldown', 3, [8, 12]),
-          lift('face-pull', 3, [12, 20]),
+          lift('face-pull', 2, [12, 20]),
           lift('triceps-pushdown', 3, [10, 15]),
         ),
         tue: day(
           'Squat and hinge',
-          lift('back-squat', [3, 4], [5, 9]),
-          lift('romanian-deadlift', 4, [6, 10]),
+          lift('back-squat', 4, [5, 9]),
+          lift('romanian-deadlift', [3, 4], [6, 10]),
           lift('leg-extension', 3, [10, 15]),
           lift('seated-leg-curl', 3, [10, 15]),
           lift('cable-crunch', 3, [10, 15]),
         ),
         wed: day(
           'Bench volume',
-          lift('bench-press', 4, [6, 10]),
+          lift('bench-press', [3, 4], [6, 10]),
           lift('seated-cable-row', [3, 4], [6, 10]),
-          lift('chin-up', 3, [6, 12]),
-          lift('lateral-raise', 2, [12, 20]),
+          lift('chin-up', 4, [6, 12]),
+          lift('lateral-raise', 3, [12, 20]),
           lift('overhead-triceps-extension', 3, [10, 15]),
         ),
         fri: day(

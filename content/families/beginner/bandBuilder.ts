@@ -49,8 +49,8 @@ export const bandBuilder: Family = {
       week: {
         mon: day(
           'Chest and back',
-          lift('band-chest-press', 3, [8, 15]),
-          lift('band-row', 3, [8, 15]),
+          lift('band-chest-press', [3, 4], [8, 15]),
+          lift('band-row', [2, 3], [8, 15]),
           lift('band-squat', 3, [8, 15]),
           lift('band-pushdown', 2, [10, 18]),
           lift('band-pallof-press', 2, [8, 12]),
@@ -66,7 +66,7 @@ export const bandBuilder: Family = {
         fri: day(
           'Legs and chest',
           lift('band-squat', 3, [8, 15]),
-          lift('band-row', [2, 3], [8, 15]),
+          lift('band-row', 3, [8, 15]),
           lift('band-good-morning', [2, 3], [8, 15]),
           lift('band-fly', 3, [10, 18]),
           lift('bird-dog', 2, [8, 12]),
@@ -167,24 +167,24 @@ export const bandBuilder: Family = {
       week: {
         mon: day(
           'Squat and side step',
-          lift('band-squat', 3, [8, 15]),
+          lift('band-squat', 2, [8, 15]),
           lift('band-chest-press', [2, 3], [8, 15]),
-          lift('band-row', [2, 3], [8, 15]),
+          lift('band-row', 3, [8, 15]),
           lift('band-side-step', 2, [10, 17]),
           hold('side-plank', 2, [15, 30]),
         ),
         wed: day(
           'Deadlift and bridge',
-          lift('band-deadlift', 2, [8, 15]),
-          lift('single-leg-glute-bridge', 3, [8, 12]),
+          lift('band-deadlift', 3, [8, 15]),
+          lift('single-leg-glute-bridge', 2, [8, 12]),
           lift('incline-push-up', 3, [8, 15]),
           lift('band-pulldown', 3, [8, 15]),
         ),
         fri: day(
           'Split squat and row',
-          lift('split-squat', 3, [8, 12]),
+          lift('split-squat', 4, [8, 12]),
           lift('band-chest-press', [2, 3], [8, 15]),
-          lift('band-row', 3, [8, 15]),
+          lift('band-row', [2, 3], [8, 15]),
           lift('single-leg-calf-raise', 2, [10, 17]),
           lift('plank-shoulder-tap', 2, [8, 12]),
         ),

@@ -55,10 +55,10 @@ export const bodyweightLadders: Family = {
       week: {
         mon: day(
           'Squat and push',
-          lift(['bodyweight-squat', 'split-squat'], 2, [8, 12]),
+          lift(['bodyweight-squat', 'split-squat'], [2, 3], [8, 12]),
           lift(['incline-push-up', 'knee-push-up'], [2, 3], [8, 15]),
           lift(['doorway-row', 'one-arm-doorway-row'], 3, [8, 12]),
-          lift(['glute-bridge', 'single-leg-glute-bridge'], [2, 3], [8, 12]),
+          lift(['glute-bridge', 'single-leg-glute-bridge'], 2, [8, 12]),
           hold('plank', 2, [20, 40]),
         ),
         wed: day(
@@ -70,9 +70,9 @@ export const bodyweightLadders: Family = {
         ),
         fri: day(
           'Lunge and row',
-          lift('reverse-lunge', [2, 3], [8, 12]),
+          lift('reverse-lunge', 3, [8, 12]),
           lift(['doorway-row', 'one-arm-doorway-row'], [2, 3], [8, 12]),
-          lift(['incline-push-up', 'knee-push-up'], 3, [8, 15]),
+          lift(['incline-push-up', 'knee-push-up'], [2, 3], [8, 15]),
           lift('prone-y-raise', 2, [8, 15]),
           lift('reverse-crunch', 2, [8, 15]),
         ),

@@ -92,7 +92,7 @@ export const dumbbellAndCable: Family = {
         mon: day(
           'Squat and press',
           lift('goblet-squat', [2, 3], [8, 12]),
-          lift('dumbbell-bench-press', [3, 4], [8, 12]),
+          lift('dumbbell-bench-press', 3, [8, 12]),
           lift('seated-cable-row', 3, [8, 12]),
           lift('triceps-pushdown', 2, [10, 12]),
           hold('plank', 2, [20, 40]),
@@ -100,9 +100,9 @@ export const dumbbellAndCable: Family = {
         wed: day(
           'Hinge and pulldown',
           lift('dumbbell-romanian-deadlift', [2, 3], [8, 12]),
-          lift('lat-pulldown', [3, 4], [8, 12]),
+          lift('lat-pulldown', 3, [8, 12]),
           lift('seated-dumbbell-press', [2, 3], [8, 12]),
-          lift('dumbbell-reverse-lunge', [2, 3], [8, 12]),
+          lift('dumbbell-reverse-lunge', 3, [8, 12]),
           lift('dumbbell-curl', 2, [10, 12]),
         ),
         fri: day(

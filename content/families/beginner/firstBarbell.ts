@@ -30,9 +30,9 @@ export const firstBarbell: Family = {
         ),
         wed: day(
           'Deadlift and press',
-          lift('deadlift', 2, [8, 10]),
-          lift('overhead-press', 3, [8, 12]),
-          lift('lat-pulldown', 3, [8, 12]),
+          lift('deadlift', 3, [8, 10]),
+          lift('overhead-press', [2, 3], [8, 12]),
+          lift('lat-pulldown', 2, [8, 12]),
           lift('leg-extension', 2, [10, 12]),
         ),
         fri: day(

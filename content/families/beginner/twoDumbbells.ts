@@ -56,13 +56,13 @@ export const twoDumbbells: Family = {
         mon: day(
           'Squat and press pairs',
           rounds(
-            3,
+            4,
             { restSec: 45, roundRestSec: 75 },
             reps('goblet-squat', [8, 12]),
             reps('dumbbell-floor-press', [8, 12]),
           ),
           rounds(
-            3,
+            2,
             { restSec: 45, roundRestSec: 75 },
             reps('dumbbell-romanian-deadlift', [8, 12]),
             reps('dumbbell-bent-over-row', [8, 12]),
@@ -88,13 +88,13 @@ export const twoDumbbells: Family = {
         fri: day(
           'Squat and row pairs',
           rounds(
-            2,
+            3,
             { restSec: 45, roundRestSec: 75 },
             reps('dumbbell-front-squat', [8, 12]),
             reps('dumbbell-bent-over-row', [8, 12]),
           ),
           rounds(
-            3,
+            2,
             { restSec: 45, roundRestSec: 75 },
             reps('dumbbell-floor-press', [8, 12]),
             reps('dead-bug', [8, 12]),
@@ -174,7 +174,7 @@ export const twoDumbbells: Family = {
         mon: day(
           'Flat press day',
           lift('goblet-squat', 3, [8, 12]),
-          lift('dumbbell-bench-press', 2, [8, 12]),
+          lift('dumbbell-bench-press', [2, 3], [8, 12]),
           lift('chest-supported-row', 3, [8, 12]),
           lift('dumbbell-curl', 2, [10, 12]),
           hold('plank', 2, [20, 40]),
@@ -182,7 +182,7 @@ export const twoDumbbells: Family = {
         wed: day(
           'Seated press day',
           lift('dumbbell-romanian-deadlift', [3, 4], [8, 12]),
-          lift('seated-dumbbell-press', [2, 3], [8, 12]),
+          lift('seated-dumbbell-press', 2, [8, 12]),
           lift('one-arm-dumbbell-row', 3, [8, 12]),
           lift('dumbbell-fly', 2, [10, 12]),
         ),

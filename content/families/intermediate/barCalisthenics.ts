@@ -131,9 +131,9 @@ export const barCalisthenics: Family = {
       week: {
         mon: day(
           'Ring rows and push-ups',
-          lift('ring-row', [3, 4], [6, 12]),
+          lift('ring-row', 4, [6, 12]),
           lift(['push-up', 'ring-push-up'], [3, 4], [6, 12]),
-          lift('bulgarian-split-squat', 4, [8, 14]),
+          lift('bulgarian-split-squat', 3, [8, 14]),
           lift('single-leg-glute-bridge', 3, [8, 14]),
           lift('reverse-crunch', 3, [10, 16]),
         ),
@@ -142,13 +142,13 @@ export const barCalisthenics: Family = {
           lift('chin-up', [3, 4], [6, 10]),
           lift('pike-push-up', [3, 4], [6, 12]),
           lift('diamond-push-up', 3, [6, 12]),
-          lift('lateral-lunge', 3, [8, 14]),
+          lift('lateral-lunge', 4, [8, 14]),
           lift('sliding-leg-curl', 3, [6, 12]),
         ),
         fri: day(
           'Ring push-ups and squats',
           lift('ring-push-up', 4, [6, 12]),
-          lift('ring-row', 4, [6, 12]),
+          lift('ring-row', [3, 4], [6, 12]),
           lift('pull-up', 3, [6, 10]),
           lift('single-leg-chair-squat', 3, [6, 12]),
           lift('single-leg-hip-thrust', 3, [8, 14]),

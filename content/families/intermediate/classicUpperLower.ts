@@ -32,7 +32,7 @@ export const classicUpperLower: Family = {
         tue: day(
           'Lower, squat first',
           lift('back-squat', 3, [6, 10]),
-          lift('romanian-deadlift', 3, [6, 10]),
+          lift('romanian-deadlift', [3, 4], [6, 10]),
           lift('leg-press', 3, [8, 12]),
           lift('seated-leg-curl', 2, [10, 15]),
           lift('machine-calf-raise', 3, [10, 15]),
@@ -49,7 +49,7 @@ export const classicUpperLower: Family = {
         ),
         fri: day(
           'Lower, deadlift first',
-          lift('deadlift', 3, [6, 8]),
+          lift('deadlift', 2, [6, 8]),
           lift('hack-squat', 3, [8, 12]),
           lift('dumbbell-walking-lunge', 3, [8, 12]),
           lift('lying-leg-curl', 2, [10, 15]),
@@ -67,8 +67,8 @@ export const classicUpperLower: Family = {
       week: {
         mon: day(
           'Upper, chest first',
-          lift('dumbbell-bench-press', [3, 4], [8, 12]),
-          lift('machine-row', 4, [8, 12]),
+          lift('dumbbell-bench-press', 4, [8, 12]),
+          lift('machine-row', [3, 4], [8, 12]),
           lift('machine-shoulder-press', 3, [8, 12]),
           lift('lat-pulldown', 4, [8, 12]),
           lift('pec-deck', 3, [10, 15]),
@@ -137,7 +137,7 @@ export const classicUpperLower: Family = {
           rounds(
             3,
             { restSec: 45, roundRestSec: 90 },
-            reps('romanian-deadlift', [8, 12]),
+            reps('dumbbell-romanian-deadlift', [8, 12]),
             reps('leg-extension', [10, 15]),
           ),
           rounds(

@@ -221,7 +221,7 @@ export const hotelRoom: Family = {
             reps('pike-push-up', [6, 12]),
           ),
           rounds(
-            [3, 4],
+            3,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('one-arm-doorway-row', [8, 14]),
             timed('side-plank', [20, 35]),
@@ -231,7 +231,7 @@ export const hotelRoom: Family = {
         fri: day(
           'Lunge and row with the bag',
           rounds(
-            3,
+            [3, 4],
             { restSec: 30, roundRestSec: [90, 60] },
             reps('reverse-lunge', [8, 14]),
             reps('backpack-row', [10, 15]),

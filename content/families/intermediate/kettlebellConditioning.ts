@@ -31,7 +31,7 @@ export const kettlebellConditioning: Family = {
             reps('kettlebell-press', [8, 10]),
           ),
           rounds(
-            [3, 4],
+            3,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-goblet-squat', [8, 12]),
             reps('kettlebell-row', [8, 12]),
@@ -42,7 +42,7 @@ export const kettlebellConditioning: Family = {
         wed: day(
           'Squat and floor press',
           rounds(
-            3,
+            [3, 4],
             { restSec: 20, roundRestSec: [120, 75] },
             reps('kettlebell-goblet-squat', [8, 12]),
             reps('kettlebell-floor-press', [8, 12]),

@@ -31,7 +31,7 @@ export const oneKettlebell: Family = {
             reps('kettlebell-press', [6, 10]),
           ),
           rounds(
-            [3, 4],
+            3,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('kettlebell-goblet-squat', [8, 12]),
             reps('kettlebell-row', [8, 12]),

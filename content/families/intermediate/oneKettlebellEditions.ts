@@ -95,13 +95,13 @@ export const furtherEditions: Edition[] = [
       fri: day(
         'Lunge and floor press',
         rounds(
-          3,
+          [3, 4],
           { restSec: 30, roundRestSec: [90, 60] },
           reps('kettlebell-reverse-lunge', [8, 12]),
           reps('kettlebell-floor-press', [8, 12]),
         ),
         rounds(
-          [3, 4],
+          3,
           { restSec: 30, roundRestSec: [90, 60] },
           reps('kettlebell-swing', [12, 15]),
           reps('kettlebell-row', [8, 12]),

@@ -111,7 +111,7 @@ export const rowAndLift: Family = {
         ),
         fri: day(
           'Hips and short pieces',
-          lift('hip-thrust', 3, [8, 10]),
+          lift('hip-thrust', 3, [8, 12]),
           lift('leg-press', [3, 4], [8, 12]),
           lift('leg-extension', 3, [10, 15]),
           lift('pallof-press', 3, [8, 12]),

@@ -120,9 +120,9 @@ export const shadowBoxing: Family = {
           'Dumbbell strength A',
           lift('dumbbell-front-squat', [3, 4], [8, 12]),
           lift('dumbbell-floor-press', 3, [8, 12]),
-          lift('one-arm-dumbbell-row', 3, [8, 12]),
+          lift('one-arm-dumbbell-row', [3, 4], [8, 12]),
           lift('dumbbell-romanian-deadlift', 3, [8, 12]),
-          lift('rear-delt-fly', 3, [10, 15]),
+          lift('rear-delt-fly', 2, [10, 15]),
           hold('hollow-hold', 3, [20, 35]),
         ),
         tue: day(
@@ -133,7 +133,7 @@ export const shadowBoxing: Family = {
         thu: day(
           'Dumbbell strength B',
           lift('dumbbell-bulgarian-split-squat', [3, 4], [8, 12]),
-          lift('decline-push-up', 3, [8, 12]),
+          lift('decline-push-up', [3, 4], [8, 12]),
           lift('dumbbell-bent-over-row', 3, [8, 12]),
           lift('dumbbell-single-leg-deadlift', 3, [8, 12]),
           lift('lateral-raise', 3, [10, 15]),

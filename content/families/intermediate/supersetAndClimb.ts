@@ -115,7 +115,7 @@ export const supersetAndClimb: Family = {
             2,
             { restSec: 30, roundRestSec: [90, 60] },
             reps('leg-press', [8, 12]),
-            reps('romanian-deadlift', [8, 12]),
+            reps('dumbbell-romanian-deadlift', [8, 12]),
           ),
           rounds(
             2,

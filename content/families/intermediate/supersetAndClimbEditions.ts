@@ -173,7 +173,7 @@ export const furtherEditions: Edition[] = [
         rounds(
           2,
           { restSec: 30, roundRestSec: [90, 60] },
-          reps('romanian-deadlift', [8, 12]),
+          reps('dumbbell-romanian-deadlift', [8, 12]),
           reps('incline-dumbbell-press', [8, 12]),
         ),
         rounds(

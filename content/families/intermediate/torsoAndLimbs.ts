@@ -30,7 +30,7 @@ export const torsoAndLimbs: Family = {
         ),
         tue: day(
           'Limbs A',
-          lift('hack-squat', 4, [6, 12]),
+          lift('hack-squat', [3, 4], [6, 12]),
           lift('romanian-deadlift', [3, 4], [6, 12]),
           lift('leg-extension', 3, [10, 15]),
           lift('cable-curl', 3, [10, 15]),
@@ -48,7 +48,7 @@ export const torsoAndLimbs: Family = {
         ),
         fri: day(
           'Limbs B',
-          lift('leg-press', [3, 4], [6, 12]),
+          lift('leg-press', 4, [6, 12]),
           lift('dumbbell-hip-thrust', [3, 4], [6, 12]),
           lift('seated-leg-curl', 3, [10, 15]),
           lift('hammer-curl', 3, [10, 15]),
@@ -74,7 +74,7 @@ export const torsoAndLimbs: Family = {
         ),
         tue: day(
           'Limbs A',
-          lift('back-squat', 4, [6, 12]),
+          lift('back-squat', [3, 4], [6, 12]),
           lift('dumbbell-romanian-deadlift', [3, 4], [6, 12]),
           lift('dumbbell-walking-lunge', 3, [8, 12]),
           lift('dumbbell-curl', 3, [10, 15]),
@@ -91,7 +91,7 @@ export const torsoAndLimbs: Family = {
         ),
         fri: day(
           'Limbs B',
-          lift('front-squat', [3, 4], [6, 12]),
+          lift('front-squat', 4, [6, 12]),
           lift('hip-thrust', [3, 4], [6, 12]),
           lift('sliding-leg-curl', 2, [6, 12]),
           lift('hammer-curl', 3, [10, 15]),
@@ -199,7 +199,7 @@ export const torsoAndLimbs: Family = {
           'Torso',
           lift('incline-bench-press', [3, 4], [6, 12]),
           lift('seated-cable-row', [3, 4], [6, 12]),
-          lift('machine-chest-press', 3, [8, 12]),
+          lift('machine-chest-press', 4, [8, 12]),
           lift('assisted-pull-up', 4, [8, 12]),
           lift('lateral-raise', 3, [10, 15]),
         ),
@@ -216,8 +216,8 @@ export const torsoAndLimbs: Family = {
         fri: day(
           'Everything',
           lift('leg-press', [3, 4], [6, 12]),
-          lift('dumbbell-bench-press', 4, [6, 12]),
-          lift('chest-supported-row', 3, [8, 12]),
+          lift('dumbbell-bench-press', [3, 4], [6, 12]),
+          lift('chest-supported-row', [3, 4], [8, 12]),
           lift('back-extension', 3, [12, 20]),
           lift('hammer-curl', 3, [10, 15]),
           lift('lying-triceps-extension', 3, [10, 15]),

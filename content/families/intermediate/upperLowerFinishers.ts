@@ -197,9 +197,9 @@ export const upperLowerFinishers: Family = {
         ),
         tue: day(
           'Lower, front squat first',
-          lift('front-squat', 3, [8, 10]),
-          lift('hip-thrust', 3, [8, 10]),
-          lift('dumbbell-walking-lunge', 2, [8, 12]),
+          lift('front-squat', [3, 4], [8, 10]),
+          lift('hip-thrust', 2, [8, 12]),
+          lift('dumbbell-walking-lunge', 3, [8, 12]),
           lift('machine-calf-raise', 3, [10, 15]),
           hold('plank', 3, [30, 50]),
           steady('bike', [8, 12]),
