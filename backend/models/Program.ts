@@ -1,7 +1,6 @@
 import { Equipment } from '@gym/domain/contracts/exercises';
 import { Goal, Level, Location, type Program as Resource } from '@gym/domain/contracts/programs';
 import { defineModel, nullable, required, type Row } from './defineModel';
-import { toResource } from './resources';
 
 export interface ProgramRow extends Row, Omit<Resource, 'id' | 'createdAt'> {
   /** Of the built-in content that was last loaded; null for a creator's program. */
@@ -35,6 +34,7 @@ export const Program = defineModel<ProgramRow>(
   [[{ creatorId: 1, createdAt: -1, _id: -1 }]],
 );
 
-export function toProgram({ contentHash, ...row }: ProgramRow): Resource {
-  return toResource(row);
+/** One literal, not `toResource`: V8 filters these twice as fast as objects built key by key. */
+export function toProgram({ _id, contentHash, createdAt, ...fields }: ProgramRow): Resource {
+  return { id: _id, ...fields, createdAt: createdAt.toISOString() };
 }

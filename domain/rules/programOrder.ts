@@ -42,9 +42,17 @@ function familiesOf<P extends ProgramSummary>(programs: readonly P[]): P[][] {
   return [...families.values()];
 }
 
-/** One edition of every family before any family's second. */
+/** One edition of every family before any family's second. Families must come in side by side. */
 export function mixFamilies<P extends ProgramSummary>(programs: readonly P[]): P[] {
-  return dealt(familiesOf(programs));
+  const rounds: P[][] = [];
+  let round = 0;
+  let previous: string | undefined;
+  for (const program of programs) {
+    round = program.familyId === previous ? round + 1 : 0;
+    previous = program.familyId;
+    (rounds[round] ??= []).push(program);
+  }
+  return ([] as P[]).concat(...rounds);
 }
 
 /**

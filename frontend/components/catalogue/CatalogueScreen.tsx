@@ -1,6 +1,6 @@
 import type { ProgramSummary } from '@gym/domain/contracts/programs';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ProgramCard } from '@/components/programs/ProgramCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +12,9 @@ import { NoMatches } from './NoMatches';
 import { ResultsBar } from './ResultsBar';
 import { SearchBar } from './SearchBar';
 
+/** About one card. Every card drawn out of sight is drawn again on each filter tap. */
+const DRAW_AHEAD = 150;
+
 const keyOf = ({ id }: ProgramSummary): string => id;
 const renderCard = (program: ProgramSummary): ReactNode => <ProgramCard program={program} />;
 
@@ -20,6 +23,7 @@ export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNo
   const view = useShelf(shelf);
   const { filters, sort } = view;
   const [filtering, setFiltering] = useState(false);
+  const openFilters = useCallback(() => setFiltering(true), []);
   const list = useRef<FlashListRef<ProgramSummary>>(null);
 
   useLayoutEffect(() => {
@@ -32,8 +36,8 @@ export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNo
       header={
         <>
           {title}
-          <SearchBar shelf={shelf} filters={filters} onOpenFilters={() => setFiltering(true)} />
-          <LevelAndGoalChips shelf={shelf} filters={filters} />
+          <SearchBar shelf={shelf} onOpenFilters={openFilters} />
+          <LevelAndGoalChips shelf={shelf} />
         </>
       }
     >
@@ -41,6 +45,7 @@ export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNo
         ref={list}
         query={view.matches}
         keyOf={keyOf}
+        drawDistance={DRAW_AHEAD}
         renderItem={renderCard}
         header={<ResultsBar view={view} />}
         skeleton={{ rows: 3, height: 160 }}

@@ -1,60 +1,51 @@
-import type { ProgramFilters } from '@gym/domain/contracts/catalogue';
 import { Goal, Level } from '@gym/domain/contracts/programs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { GOAL_LABELS, LEVEL_LABELS } from '@/constants/labels';
 import { size, space } from '@/constants/theme';
-import { changeFilters, type Shelf } from '@/stores/catalogueFilters';
+import { changeFilters, useCatalogueFilters, type Shelf } from '@/stores/catalogueFilters';
 
-interface ThirdsProps<Value extends string> {
-  values: readonly Value[];
-  labels: Record<Value, string>;
-  chosen: Value | undefined;
-  onChange: (value: Value | undefined) => void;
+const VALUES = { level: Level.options, goal: Goal.options };
+const LABELS = { ...LEVEL_LABELS, ...GOAL_LABELS };
+
+interface ToggleProps {
+  shelf: Shelf;
+  filter: 'level' | 'goal';
+  value: Level | Goal;
 }
 
-/** Three chips across the screen. With large text they outgrow it, and scroll. */
-function Thirds<Value extends string>(props: ThirdsProps<Value>): ReactNode {
-  const { values, labels, chosen, onChange } = props;
+/** Each chip watches only itself, so a tap renders one or two of them. */
+function Toggle({ shelf, filter, value }: ToggleProps): ReactNode {
+  const selected = useCatalogueFilters((state) => state[shelf].filters[filter] === value);
+  return (
+    <Chip
+      label={LABELS[value]}
+      selected={selected}
+      onPress={() => changeFilters(shelf, { [filter]: selected ? undefined : value })}
+    />
+  );
+}
+
+/** Two rows of three across the screen. With large text they outgrow it, and scroll. */
+export const LevelAndGoalChips = memo(function LevelAndGoalChips({
+  shelf,
+}: {
+  shelf: Shelf;
+}): ReactNode {
   const width = Math.min(useWindowDimensions().width, size.column);
   const minWidth = (width - 2 * space.gutter - 2 * space.sm) / 3;
   return (
-    <ChipStrip>
-      {values.map((value) => (
-        <View key={value} style={{ minWidth }}>
-          <Chip
-            label={labels[value]}
-            selected={value === chosen}
-            onPress={() => onChange(value === chosen ? undefined : value)}
-          />
-        </View>
-      ))}
-    </ChipStrip>
-  );
-}
-
-export function LevelAndGoalChips({
-  shelf,
-  filters,
-}: {
-  shelf: Shelf;
-  filters: ProgramFilters;
-}): ReactNode {
-  return (
     <View>
-      <Thirds
-        values={Level.options}
-        labels={LEVEL_LABELS}
-        chosen={filters.level}
-        onChange={(level) => changeFilters(shelf, { level })}
-      />
-      <Thirds
-        values={Goal.options}
-        labels={GOAL_LABELS}
-        chosen={filters.goal}
-        onChange={(goal) => changeFilters(shelf, { goal })}
-      />
+      {(['level', 'goal'] as const).map((filter) => (
+        <ChipStrip key={filter}>
+          {VALUES[filter].map((value) => (
+            <View key={value} style={{ minWidth }}>
+              <Toggle shelf={shelf} filter={filter} value={value} />
+            </View>
+          ))}
+        </ChipStrip>
+      ))}
     </View>
   );
-}
+});

@@ -1,25 +1,24 @@
-import { MAX_SEARCH_LENGTH, type ProgramFilters } from '@gym/domain/contracts/catalogue';
+import { MAX_SEARCH_LENGTH } from '@gym/domain/contracts/catalogue';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/Stack';
 import { radius } from '@/constants/theme';
-import { changeFilters, type Shelf } from '@/stores/catalogueFilters';
+import { changeFilters, useCatalogueFilters, type Shelf } from '@/stores/catalogueFilters';
 import { sheetFilters } from './FilterSheet';
 
 interface Props {
   shelf: Shelf;
-  filters: ProgramFilters;
   onOpenFilters: () => void;
 }
 
-export function SearchBar({ shelf, filters, onOpenFilters }: Props): ReactNode {
-  const { q = '' } = filters;
-  const chosen = sheetFilters(filters).length;
+export const SearchBar = memo(function SearchBar({ shelf, onOpenFilters }: Props): ReactNode {
+  const q = useCatalogueFilters((state) => state[shelf].filters.q ?? '');
+  const chosen = useCatalogueFilters((state) => sheetFilters(state[shelf].filters).length);
   return (
     <Stack row gap="sm" align="stretch">
       <Stack grow>
@@ -59,7 +58,7 @@ export function SearchBar({ shelf, filters, onOpenFilters }: Props): ReactNode {
       />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Lower than a form's field, to leave the screen to the cards.

@@ -26,13 +26,7 @@ export function CoverCard({ coverUrl, onPress, style, children, ...label }: Prop
       {coverUrl ? (
         <View style={styles.artwork}>
           <Picture url={coverUrl} contentPosition={FIGURE} style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={[colors.card, `${colors.card}00`]}
-            locations={[0.02, 0.5]}
-            start={LEFT}
-            end={RIGHT}
-            style={styles.fade}
-          />
+          {SIDE_FADE}
         </View>
       ) : (
         <LinearGradient
@@ -42,11 +36,7 @@ export function CoverCard({ coverUrl, onPress, style, children, ...label }: Prop
           style={StyleSheet.absoluteFill}
         />
       )}
-      <LinearGradient
-        colors={[colors.clear, colors.veil]}
-        locations={[0.55, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      {FOOT_FADE}
       {children}
     </>
   );
@@ -75,3 +65,21 @@ const styles = StyleSheet.create({
   // One point wider than the picture, so that rounding leaves no bright seam.
   fade: { position: 'absolute', top: 0, bottom: 0, left: -1, right: 0 },
 });
+
+// Made once, so that a recycled card does not render them again.
+const SIDE_FADE = (
+  <LinearGradient
+    colors={[colors.card, `${colors.card}00`]}
+    locations={[0.02, 0.5]}
+    start={LEFT}
+    end={RIGHT}
+    style={styles.fade}
+  />
+);
+const FOOT_FADE = (
+  <LinearGradient
+    colors={[colors.clear, colors.veil]}
+    locations={[0.55, 1]}
+    style={StyleSheet.absoluteFill}
+  />
+);
