@@ -186,3 +186,51 @@ test('two tabs share one session, and complete it once', async ({ openRepeat }) 
   await expect(first.getByText('Saved to your account')).toBeVisible();
   expect(await storedLogs(member)).toMatchObject([{ entries: { length: 2 } }]);
 });
+
+test('"Done" leads Home with nothing to resume, and so does discarding', async ({ openRepeat }) => {
+  const { member, day, page } = await openRepeat();
+  async function expectHomeAtRest() {
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+    await expect(button(page, /^Resume/)).toBeHidden();
+  }
+  await button(page, 'Log set 1').click();
+  await completeEarly(page);
+  await expect(page.getByText('Saved to your account')).toBeVisible();
+  const summary = page.url();
+  await button(page, 'Done').click();
+  await expectHomeAtRest();
+
+  await page.goto(sessionPath(day));
+  await button(page, 'Log set 1').click();
+  await button(page, 'All exercises').click();
+  await button(page, 'Discard session').click();
+  await button(page, 'Discard').click();
+  await expectHomeAtRest();
+
+  const [only, ...others] = await storedLogs(member);
+  expect(others).toEqual([]);
+  await page.goto(summary);
+  await expect(page).toHaveURL(`/history/${only.id}`);
+});
+
+test("a program's last day leads to its finish screen", async ({ api, openApp }) => {
+  const [member, day] = [await api.account(), fiveByThreeDay()];
+  const { id, dayIds } = await follow(member, day);
+  for (const programDayId of dayIds.slice(1)) {
+    const entries = [{ exercise: 'Walk', durationSec: 60 }];
+    await member.post('/session-logs', {
+      id: crypto.randomUUID(),
+      programDayId,
+      doneAt: new Date(),
+      entries,
+    });
+  }
+  await liftedBefore(member, day);
+  const page = await openApp(member, sessionPath(day));
+  await button(page, 'Log set 1').click();
+  await button(page, 'Complete').click();
+  await button(page, 'Complete anyway').click();
+  await expect(heading(page, 'Program complete')).toBeVisible();
+  await button(page, 'See what to follow next').click();
+  await expect(page).toHaveURL(`/following/${id}`);
+});
