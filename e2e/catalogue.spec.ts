@@ -100,3 +100,22 @@ test('Home training lists home programs, and an empty result offers the filter t
   await page.getByRole('button', { name: 'Drop “zzz”' }).click();
   await expectListed(page, await programsFor(member, 'location=home&goal=stay_fit'));
 });
+
+test('the list scrolls to its last program, and a filter tap returns to the top', async ({
+  api,
+  openApp,
+}) => {
+  const member = await api.account();
+  const all = await programsFor(member);
+  const page = await openApp(member, '/programs');
+  await expectListed(page, all);
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect(await drawnTitles(page)).toContain(all.at(-1)!.title);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+
+  await chip(page, 'Stay fit').click();
+  await expectListed(page, await programsFor(member, 'goal=stay_fit'));
+  await expect(page.getByRole('button', { name: 'Clear all' })).toBeInViewport();
+});

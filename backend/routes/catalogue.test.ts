@@ -29,9 +29,13 @@ describe('the list', () => {
   test('beginner + lose weight lists every such published program and no other', async () => {
     await addProgram({ level: 'beginner', goal: 'lose_weight', published: false });
     const { items, total } = await read('/programs?level=beginner&goal=lose_weight&pageSize=500');
-    const expected = builtIn.filter((p) => p.level === 'beginner' && p.goal === 'lose_weight');
-    expect(expected.length).toBeGreaterThan(0);
-    expect(ids(items).sort()).toEqual(ids(expected).sort());
+    const expected = await Program.distinct('_id', {
+      level: 'beginner',
+      goal: 'lose_weight',
+      published: true,
+    });
+    expect(expected.length).toBeGreaterThanOrEqual(20);
+    expect(ids(items).sort()).toEqual(expected.sort());
     expect(total).toBe(expected.length);
   });
 

@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from '
 import { ProgramCard } from '@/components/programs/ProgramCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { useBatches } from '@/hooks/useBatches';
 import { useShelf } from '@/hooks/useShelf';
 import type { Shelf } from '@/stores/catalogueFilters';
 import { FilterSheet } from './FilterSheet';
@@ -22,6 +23,7 @@ const renderCard = (program: ProgramSummary): ReactNode => <ProgramCard program=
 export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNode }): ReactNode {
   const view = useShelf(shelf);
   const { filters, sort } = view;
+  const feed = useBatches(view.matches, JSON.stringify([filters, sort]));
   const [filtering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
   const list = useRef<FlashListRef<ProgramSummary>>(null);
@@ -43,7 +45,7 @@ export function CatalogueScreen({ shelf, title }: { shelf: Shelf; title: ReactNo
     >
       <List
         ref={list}
-        query={view.matches}
+        query={feed}
         keyOf={keyOf}
         drawDistance={DRAW_AHEAD}
         renderItem={renderCard}
