@@ -18,7 +18,7 @@ const at = '2027-01-05T18:30:00+01:00';
 const tally = (created, updated, unchanged) => ({ created, updated, unchanged });
 const batchFor = (membershipNo) => ({
   memberships: [{ membershipNo, dob: '1985-04-09' }],
-  visits: [{ id: 'V-1', membershipNo, at }],
+  visits: [{ id: 'V-é', membershipNo, at }],
   debits: [{ id: 'D-1', membershipNo, date: '2027-01-01', amountCents: 2999, status: 'pending' }],
 });
 
@@ -29,7 +29,8 @@ test('a repeat changes nothing, however it is spelt, and a changed debit is upda
   await send(batch).expect(200, each(tally(1, 0, 0)));
 
   const respelt = batchFor(2001);
-  Object.assign(respelt.debits[0], { amountCents: '2999', status: ' Pending', currency: 'gbp' });
+  Object.assign(respelt.debits[0], { amountCents: '2999', status: ' Pending', currency: '' });
+  Object.assign(respelt.visits[0], { id: 'V-é'.normalize('NFD'), at: '2027/01/05 18:30:00+0100' });
   await send(respelt).expect(200, each(tally(0, 0, 1)));
 
   const { body } = await send({ debits: [{ ...batch.debits[0], status: 'paid' }] });
@@ -55,7 +56,7 @@ test('each bad record is named with its reason, and the good ones go in', async 
   expect(body.rejected.map(Object.values)).toEqual([
     ['memberships', 0, '3002', 'dob: Use a real date, written YYYY-MM-DD'],
     ['memberships', 2, null, 'A record must be an object'],
-    ['visits', 2, 'V-1', 'The record at index 0 has the same id but differs'],
+    ['visits', 2, 'V-é', 'The record at index 0 has the same id but differs'],
     ['visits', 3, '7', 'Membership not found at this club'],
     ['visits', 4, null, expect.stringMatching(/^id is missing; at: Use a time with its zone/)],
     ['debits', 0, 'D-1', expect.stringMatching(/^amountCents: .* whole number/)],
@@ -98,15 +99,17 @@ test('1,000 records go in once when sent twice at the same moment, and 1,001 are
   expect(await Visit.countDocuments({ clubId: 'big' })).toBe(500);
 }, 30_000);
 
-test('a misspelt list is refused rather than ignored', async () => {
-  const { body } = await (await systemOf('north')).send({ visit: [] }).expect(400);
+test('a misspelt list or an empty body is refused rather than ignored', async () => {
+  const { send } = await systemOf('north');
+  await send(undefined).expect(400);
+  const { body } = await send({ visit: [] }).expect(400);
   expect(body.message).toContain('"visit"');
 });
 
 test('a new key ends the old one, is stored hashed and opens nothing else', async () => {
   const [old, current] = [await systemOf('north'), await systemOf('north')];
   await old.send({}).expect(401);
-  await current.send({}).expect(200);
+  await current.send({ visits: [] }).expect(200);
   await clientFor(api.url, current.key).get('/memberships').expect(401);
   await (await api.account({ role: 'staff' })).post('/imports', {}).expect(401);
   expect(JSON.stringify(await ImportKey.find().lean())).not.toContain(current.key);

@@ -58,11 +58,12 @@ async function importList<Sent>(
   clubId: string,
   batch: ImportBatch,
 ): Promise<{ tally: Tally; rejected: ImportReport['rejected'] }> {
+  const records = batch[list] ?? [];
   const reasons = new Map<number, string>();
   const good = new Map<number, Sent>();
   const firstWithKey = new Map<unknown, number>();
 
-  batch[list].forEach((sent, index) => {
+  records.forEach((sent, index) => {
     const { data, error } = schema.safeParse(sent);
     if (error) return reasons.set(index, reasonFor(error, sent));
     const first = firstWithKey.get(data[key]) ?? index;
@@ -76,7 +77,7 @@ async function importList<Sent>(
   const { tally, foreign } = await store(clubId, [...good.values()]);
   for (const [index, record] of good) if (foreign.includes(record)) reasons.set(index, whenForeign);
 
-  const rejected = batch[list].flatMap((sent, index) => {
+  const rejected = records.flatMap((sent, index) => {
     const [reason, id]: [string | undefined, unknown] = [reasons.get(index), Object(sent)[key]];
     const isNamed = typeof id === 'string' || typeof id === 'number';
     return reason ? [{ list, index, id: isNamed ? String(id) : null, reason }] : [];

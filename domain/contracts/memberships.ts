@@ -18,18 +18,31 @@ export const Membership = z.object({
 });
 export type Membership = z.infer<typeof Membership>;
 
-// Membership systems differ in what they send as a number and what as text.
+// Membership systems differ in what they send as a number, and in how they spell the same text.
 const asText = (value: unknown): unknown => (Number.isSafeInteger(value) ? String(value) : value);
-const asNumber = (value: unknown): unknown =>
-  typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value;
-const trimmed = (value: unknown): unknown => (typeof value === 'string' ? value.trim() : value);
 
-const SenderId = z.preprocess(asText, text('The id', 1, 100));
+function respelt(respell: (sent: string) => unknown): (value: unknown) => unknown {
+  return (value) => (typeof value === 'string' ? respell(value.normalize('NFKC').trim()) : value);
+}
+
+/** Only spellings with one meaning: the year first, a space for the `T`, an offset with no colon. */
+const asIso = respelt((sent) =>
+  sent
+    .replace(/^(\d{4})[/.](\d\d)[/.]/, '$1-$2-')
+    .replace(/^(.{10}) /, '$1T')
+    .replace(/(T[\d:.]+) ?([+-]\d\d):?(\d\d)$/, '$1$2:$3'),
+);
+
+const SenderId = z.preprocess(asText, text('The id', 1, 100).normalize());
 const membershipNo = z.preprocess(asText, MembershipNo);
-const SentDate = z.preprocess(trimmed, CalendarDate);
+const SentDate = z.preprocess(asIso, CalendarDate);
 const SentInstant = z.preprocess(
-  trimmed,
+  asIso,
   z.iso.datetime({ offset: true, error: 'Use a time with its zone, such as 2027-01-06T18:30:00Z' }),
+);
+const SentCents = z.preprocess(
+  respelt((sent) => (/^\d+$/.test(sent) ? Number(sent) : sent)),
+  wholeNumber('The amount in cents', 1, MAX_DEBIT_CENTS),
 );
 
 export const NewMembership = z.object({ membershipNo, dob: SentDate });
@@ -42,9 +55,14 @@ export const NewDebit = z.object({
   id: SenderId,
   membershipNo,
   date: SentDate,
-  amountCents: z.preprocess(asNumber, wholeNumber('The amount in cents', 1, MAX_DEBIT_CENTS)),
+  amountCents: SentCents,
   /** The club's own unless given. */
-  currency: Currency.nullish(),
+  currency: z
+    .preprocess(
+      respelt((sent) => sent || null),
+      Currency.nullish(),
+    )
+    .optional(),
   status: z.string('Choose a status').trim().toLowerCase().pipe(DebitStatus),
 });
 export type NewDebit = z.infer<typeof NewDebit>;
@@ -53,15 +71,13 @@ const ImportList = z.enum(['memberships', 'visits', 'debits']);
 export type ImportList = z.infer<typeof ImportList>;
 
 // Records are checked one by one, so that a bad one does not hold up the rest.
-const Records = z
-  .array(z.unknown())
-  .nullish()
-  .transform((records) => records ?? []);
+const Records = z.array(z.unknown()).nullish();
 
 export const ImportBatch = z
   .strictObject({ memberships: Records, visits: Records, debits: Records })
+  .refine((batch) => Object.values(batch).some(Boolean), 'Send memberships, visits or debits')
   .refine(
-    (batch) => Object.values(batch).flat().length <= MAX_IMPORT_RECORDS,
+    (batch) => Object.values(batch).flatMap((list) => list ?? []).length <= MAX_IMPORT_RECORDS,
     'Send at most 1,000 records a call',
   );
 export type ImportBatch = z.infer<typeof ImportBatch>;

@@ -67,7 +67,7 @@ const TRAINING: PageLink[] = [
 const SETTINGS: PageLink = {
   href: '/settings',
   title: 'Settings',
-  detail: 'Name, notifications, units and your data',
+  detail: 'Notifications, units and data',
   icon: Settings,
   accent: 'secondary',
 };

@@ -119,7 +119,7 @@ function Referrals(): ReactNode {
 
 export function ReferAFriend(): ReactNode {
   return (
-    <MembersOnly header={header} message="Members get a code to invite their friends with.">
+    <MembersOnly header={header} message="Members get a personal code for inviting friends.">
       <Screen header={header}>
         <CodeCard />
         <Referrals />

@@ -12,7 +12,7 @@ export function ExportRow(): ReactNode {
     <Row
       icon={Download}
       title="Export my data"
-      detail={isPending ? 'Preparing your file…' : 'Everything we hold, as one JSON file'}
+      detail={isPending ? 'Preparing your file…' : 'Everything, in one JSON file'}
       onPress={() => !isPending && mutate()}
     />
   );

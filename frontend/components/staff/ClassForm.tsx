@@ -38,7 +38,7 @@ function Form({ title, club }: ClubFormProps): ReactNode {
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />
       <FormField control={control} name="coachName" label="Coach" autoCapitalize="words" />
       <FormField control={control} name="room" label="Room" />
-      <DateFields control={control} name="date" label="Date" />
+      <DateFields control={control} name="date" label="Date (day, month, year)" />
       <FormField control={control} name="time" {...clubTimeField(club)} />
       <Stack row align="flex-start">
         <Stack grow>

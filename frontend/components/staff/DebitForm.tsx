@@ -50,7 +50,7 @@ function Form({ title, club }: ClubFormProps): ReactNode {
         icon={Banknote}
         inputMode="decimal"
       />
-      <DateFields control={control} name="date" label="Date" />
+      <DateFields control={control} name="date" label="Date (day, month, year)" />
       <Choices label="Status" choices={STATUSES} value={value} onChange={onChange} />
     </DeskForm>
   );

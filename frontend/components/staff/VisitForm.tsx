@@ -25,7 +25,7 @@ function Form({ title, club }: ClubFormProps): ReactNode {
       save={async (visit) => `Visit recorded for ${(await record.mutateAsync(visit)).membershipNo}`}
     >
       <FormField control={control} name="membershipNo" {...MEMBERSHIP_NO_FIELD} />
-      <DateFields control={control} name="date" label="Date" />
+      <DateFields control={control} name="date" label="Date (day, month, year)" />
       <FormField control={control} name="time" {...clubTimeField(club)} />
     </DeskForm>
   );
