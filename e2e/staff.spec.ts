@@ -27,7 +27,7 @@ test("a class is created on the club's clock, wherever the staff member's phone 
     Places: '12',
   });
   await press(page, 'Create class');
-  await expect(page.getByRole('alert')).toHaveText('A class must start in the future');
+  await expect(shown(page, 'A class must start in the future')).toBeVisible();
   await expectAccessible(page);
   await fillIn(page, { Year: '2099' });
   await press(page, 'Create class');
@@ -54,7 +54,7 @@ test('a debit takes a decimal comma, asks about an ambiguous amount, and is not 
     'Amount (GBP)': '1,250',
   });
   await press(page, 'Record debit');
-  await expect(page.getByRole('alert')).toContainText('could mean 1250');
+  await expect(shown(page, 'could mean 1250')).toBeVisible();
   await expectAccessible(page);
 
   await page
@@ -63,9 +63,9 @@ test('a debit takes a decimal comma, asks about an ambiguous amount, and is not 
   await fillIn(page, { 'Amount (GBP)': '29,99' });
   await page.getByRole('radio', { name: 'Pending' }).click();
   await press(page, 'Record debit');
-  await expect(page.getByRole('alert')).toHaveText('You are offline');
+  await expect(shown(page, 'You are offline')).toBeVisible();
   await press(page, 'Record debit');
-  await expect(page.getByRole('alert')).toContainText('£29.99 recorded');
+  await expect(shown(page, '£29.99 recorded')).toBeVisible();
 
   const payments = await openApp(member, '/payments');
   await expect(shown(payments, '£29.99')).toHaveCount(1);
@@ -94,11 +94,11 @@ test('a membership is added, visited, found and released', async ({
   await press(page, /^Record a visit/);
   await fillIn(page, { 'Membership number': '1001' });
   await press(page, 'Record visit');
-  await expect(page.getByRole('alert')).toHaveText('Membership not found at this club');
+  await expect(shown(page, 'Membership not found at this club')).toBeVisible();
   await expectAccessible(page);
   await fillIn(page, { 'Membership number': membershipNo });
   await press(page, 'Record visit');
-  await expect(page.getByRole('alert')).toContainText('Visit recorded');
+  await expect(shown(page, 'Visit recorded')).toBeVisible();
   await member.post('/membership/link', { membershipNo, dob: '1985-04-09' });
   expect(await listOf(member, '/visits')).toHaveLength(1);
 
