@@ -30,8 +30,15 @@ function otherSpelling(word: string): string {
   return NUMBERS.includes(word) ? String(NUMBERS.indexOf(word)) : (NUMBERS[Number(word)] ?? word);
 }
 
+/** A bit for each letter in the text. Letters that share a bit only rule out fewer titles. */
+function lettersIn(text: string): number {
+  return [...text].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 30)), 0);
+}
+
 /** A title made ready for many searches. */
 export interface SearchableTitle {
+  /** Rules out most titles without reading them. */
+  letters: number;
   words: string;
   /** From each word to the end with no gaps, so that `pushup` finds "Push-Up". */
   runs: string;
@@ -41,9 +48,11 @@ export function searchableTitle(title: string): SearchableTitle {
   const words = plainWords(title);
   const runsOf = (spelling: string[]): string[] =>
     spelling.map((_, index) => ` ${spelling.slice(index).join('')}`);
+  const respelt = words.map(otherSpelling);
   return {
+    letters: lettersIn([...words, ...respelt].join('')),
     words: words.join(' '),
-    runs: [...new Set([...runsOf(words), ...runsOf(words.map(otherSpelling))])].join(''),
+    runs: [...new Set([...runsOf(words), ...runsOf(respelt)])].join(''),
   };
 }
 
@@ -52,6 +61,8 @@ export function titleMatcher(typed: string): (title: SearchableTitle) => boolean
   const terms = plainWords(typed)
     .map((word) => word.replace(/(...)s$/, '$1'))
     .map((singular) => ({ inside: singular, atStart: ` ${singular}` }));
-  return ({ words, runs }) =>
+  const needed = lettersIn(terms.map(({ inside }) => inside).join(''));
+  return ({ letters, words, runs }) =>
+    (letters & needed) === needed &&
     terms.every(({ inside, atStart }) => words.includes(inside) || runs.includes(atStart));
 }
