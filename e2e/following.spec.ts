@@ -1,5 +1,6 @@
 import type { Page as Listed } from '@gym/domain/contracts/common';
-import type { Program } from '@gym/domain/contracts/programs';
+import type { Exercise } from '@gym/domain/contracts/exercises';
+import type { Program, ProgramDay } from '@gym/domain/contracts/programs';
 import { button, slotsOf, test } from './support/follower';
 import { expect, expectAccessible } from './support/test';
 
@@ -160,4 +161,31 @@ test('a finished program suggests what to follow next, and can be started again'
     { status: 'active', progress: 0 },
     { status: 'completed' },
   ]);
+});
+
+test('offline, a day that was never opened shows its demonstration still', async ({
+  follower,
+  goOffline,
+}) => {
+  const sam = await follower();
+  const { id } = await sam.follow();
+  const [days, library] = await Promise.all([
+    sam.account.get<Listed<ProgramDay>>(`/programs/${sam.program.id}/days?pageSize=500`),
+    sam.account.get<Listed<Exercise>>('/exercises?pageSize=500'),
+  ]);
+  const { week, day, exercises } = days.items.at(-1)!;
+  const { exerciseId } = exercises.find(({ warmUp }) => !warmUp)!;
+  const { stillUrl } = library.items.find((each) => each.id === exerciseId)!;
+  const page = await sam.open(`/following/${id}`);
+  await expect
+    .poll(() => page.evaluate(async (url) => (await caches.match(url))?.ok, stillUrl))
+    .toBe(true);
+
+  await goOffline(page);
+  await page.reload();
+  await button(page, new RegExp(`^Week ${week}, day ${day},`)).click();
+  const still = page.locator(`img[src$="${stillUrl}"]`).first();
+  await expect
+    .poll(() => still.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
 });

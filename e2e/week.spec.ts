@@ -106,3 +106,20 @@ test('a fifth slot is refused, whether added, dragged or moved', async ({ follow
   await expectRefusal();
   expect(await sam.places()).toEqual(before);
 });
+
+test('a slot that is lifted and put back opens nothing, and can still be tapped', async ({
+  follower,
+}) => {
+  const sam = await follower();
+  await sam.plan(await sam.follow(), 0, '2027-01-06');
+  const page = await sam.open('/week');
+  const slot = slotsOf(page, 'Wednesday');
+  for (const pointer of [mouseOn(page), await fingerOn(page)]) {
+    await longPress(pointer, slot);
+    await pointer.up();
+    await expect(lifted(page)).toBeHidden();
+    await expect(page).toHaveURL(/\/week$/);
+  }
+  await slot.tap();
+  await expect(page).toHaveURL(/\/session\//);
+});

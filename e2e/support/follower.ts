@@ -55,15 +55,16 @@ export class Follower {
 }
 
 export const test = base.extend<{ follower(now?: string): Promise<Follower> }>({
-  /** A new member and a three-day program to follow, with server and phone clocks at `now`. */
+  /** A new member and a program of several three-day weeks, with server and phone clocks at `now`. */
   follower: ({ api, openApp }, use) =>
     use(async (now = NOW) => {
       await api.setClock(now);
       const account = await api.account();
       const { items } = await account.get<Listed<Program>>(
-        '/programs?level=beginner&location=gym&daysPerWeek=3&sort=shortest',
+        '/programs?level=beginner&location=gym&daysPerWeek=3&sort=shortest&pageSize=100',
       );
-      return new Follower(account, items[0]!, now, async (path, options) => {
+      const program = items.find(({ weeks }) => weeks >= 2)!;
+      return new Follower(account, program, now, async (path, options) => {
         const page = await openApp(account, 'about:blank', { timezoneId: 'UTC', ...options });
         await page.clock.install({ time: now });
         await page.goto(path);

@@ -6,6 +6,7 @@ import { exerciseLibraryQuery } from '@/queries/exercises';
 import { exerciseRecordsQuery } from '@/queries/history';
 import { weekSlotsQuery } from '@/queries/planSlots';
 import { programDaysQuery, programQuery, useCatalogue } from '@/queries/programs';
+import { programStillsQuery } from '@/queries/programStills';
 import { useToday } from './useNow';
 
 function activeProgramIds(enrolments: Enrolment[]): string[] {
@@ -25,7 +26,7 @@ export function useFollowedProgramsOffline(): void {
   const reads = [
     weekSlotsQuery(thisWeek),
     weekSlotsQuery(addDays(thisWeek, 7)),
-    ...programIds.flatMap((id) => [programDaysQuery(id), programQuery(id)]),
+    ...programIds.flatMap((id) => [programDaysQuery(id), programQuery(id), programStillsQuery(id)]),
     exerciseRecordsQuery,
     exerciseLibraryQuery,
   ];

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MissedNotice } from '@/components/planning/MissedNotice';
 import { CoverCard } from '@/components/programs/CoverCard';
 import { Badge } from '@/components/ui/Badge';
+import { surfaces } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -32,7 +33,7 @@ export function EnrolmentOverview({ enrolment }: { enrolment: Enrolment }): Reac
   const next = status === 'active' && nextDayId(enrolment);
   return (
     <Stack>
-      <CoverCard coverUrl={program.coverUrl} style={styles.cover}>
+      <CoverCard coverUrl={program.coverUrl}>
         <Badge {...STATUS_LOOKS[status]} />
         <Stack gap={0} style={styles.clearOfFigure}>
           <Text variant="headline" role="heading" aria-level={2}>
@@ -40,12 +41,14 @@ export function EnrolmentOverview({ enrolment }: { enrolment: Enrolment }): Reac
           </Text>
           <Text variant="caption" tone="soft">{`Started ${formatDate(startedAt, 'date')}`}</Text>
         </Stack>
-        <EnrolmentProgress enrolment={enrolment} />
       </CoverCard>
+      <Stack style={surfaces.row}>
+        <EnrolmentProgress enrolment={enrolment} />
+      </Stack>
       <MissedNotice enrolment={enrolment} />
       {!!next && <NextDay enrolment={enrolment} dayId={next} />}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ cover: { minHeight: 200 }, clearOfFigure: { maxWidth: '66%' } });
+const styles = StyleSheet.create({ clearOfFigure: { maxWidth: '66%' } });

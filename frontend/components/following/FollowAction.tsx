@@ -19,7 +19,13 @@ export function FollowAction({ program }: { program: Pick<ProgramSummary, 'id'> 
   if (!enrolments) {
     if (fetchStatus === 'fetching')
       return <Button {...retry} label="Loading" kind="secondary" busy />;
-    return <Notice accent="warning" message={error?.message ?? OFFLINE_MESSAGE} action={retry} />;
+    return (
+      <Notice
+        accent="warning"
+        message={error ? `Could not load your programs. ${error.message}` : OFFLINE_MESSAGE}
+        action={retry}
+      />
+    );
   }
 
   const enrolment = enrolments.find(({ programId }) => programId === program.id);

@@ -3,6 +3,7 @@ import { usualTime } from '@gym/domain/rules/agenda';
 import { addDays, weekStartOf } from '@gym/domain/rules/calendar';
 import { planDates } from '@gym/domain/rules/planning';
 import { remainingDayIds } from '@gym/domain/rules/progress';
+import { slotDate } from '@gym/domain/rules/slots';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
@@ -42,13 +43,18 @@ export function useWholeProgramForm(
   const today = useToday();
   const suggested = useProgram(enrolment.programId).data?.suggestedWeekdays ?? [];
   const plan = usePlanProgram(enrolment.id);
-  const form = useTimeForm(usualTime(enrolment, useNearSlots(today)));
+  const near = useNearSlots(today);
+  const form = useTimeForm(usualTime(enrolment, near));
   const [edited, setEdited] = useState<number[]>();
   const [startsNextWeek, setStartsNextWeek] = useState(false);
 
   const plannedBefore = enrolment.weekdays.length > 0;
   const weekdays = edited ?? (plannedBefore ? enrolment.weekdays : suggested);
-  const startDate = startsNextWeek ? addDays(weekStartOf(today), 7) : today;
+  const trainedToday = near.some(
+    (slot) => slot.enrolmentId === enrolment.id && slot.done && slotDate(slot) === today,
+  );
+  const soonest = trainedToday ? addDays(today, 1) : today;
+  const startDate = startsNextWeek ? addDays(weekStartOf(today), 7) : soonest;
   const count = remainingDayIds(enrolment).length;
   const dates = weekdays.length > 0 ? planDates(startDate, weekdays, count) : [];
   const outline = outlineOf(dates);
@@ -79,7 +85,7 @@ export function useWholeProgramForm(
         <Choices
           label="Starting"
           choices={[
-            { value: false, label: 'From today' },
+            { value: false, label: trainedToday ? 'From tomorrow' : 'From today' },
             { value: true, label: 'From next week' },
           ]}
           value={startsNextWeek}

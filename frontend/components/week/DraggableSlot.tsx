@@ -1,12 +1,13 @@
 import type { PlanSlot } from '@gym/domain/contracts/planSlots';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
+import { openSlot } from '@/utils/planNavigation';
 import { Grip, SlotCard, SlotSummary } from './SlotCard';
 import type { SlotDrag } from './useSlotDrag';
 
@@ -24,7 +25,13 @@ interface Props {
 export function DraggableSlot({ slot, drag, onMenu }: Props): ReactNode {
   const { travel, lift, release, lifted } = drag;
   const pressedAt = useSharedValue(0);
-  const liftThis = (): void => lift(slot);
+  // A browser also reports the end of a long press as a click.
+  const wasLifted = useRef(false);
+
+  function liftThis(): void {
+    wasLifted.current = true;
+    lift(slot);
+  }
 
   const pan = (): PanGesture =>
     Gesture.Pan()
@@ -58,8 +65,11 @@ export function DraggableSlot({ slot, drag, onMenu }: Props): ReactNode {
         touchAction="pan-y"
       >
         <View collapsable={false} style={styles.body}>
-          {/* A long press is a drag, and must not also count as a tap. */}
-          <SlotSummary slot={slot} delayLongPress={LONG_PRESS_MS} onLongPress={() => undefined} />
+          <SlotSummary
+            slot={slot}
+            onPressIn={() => void (wasLifted.current = false)}
+            onPress={() => !wasLifted.current && openSlot(slot)}
+          />
         </View>
       </GestureDetector>
       <IconButton

@@ -27,7 +27,7 @@ export function Grip(props: ComponentProps<typeof View>): ReactNode {
   );
 }
 
-interface SummaryProps extends Omit<TappableProps, 'onPress'> {
+interface SummaryProps extends Partial<TappableProps> {
   slot: PlanSlot;
 }
 
@@ -38,8 +38,8 @@ export function SlotSummary({ slot, style, ...props }: SummaryProps): ReactNode 
   return (
     <Tappable
       aria-label={[dayTitle, done && 'Done', time, facts, programTitle].filter(Boolean).join('. ')}
-      {...props}
       onPress={() => openSlot(slot)}
+      {...props}
       style={[styles.summary, style]}
     >
       <Stack row gap="sm">
