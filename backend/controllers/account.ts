@@ -1,6 +1,7 @@
 import type { accountApi } from '@gym/domain/contracts/account';
 import type { Handler } from '../middleware/handler';
 import { updateAccount } from '../services/accounts';
+import { renameCreator } from '../services/authoring';
 import { linkMembership } from '../services/membershipLink';
 import { setPassword } from '../services/passwords';
 import { redeemCode } from '../services/signInCodes';
@@ -10,11 +11,15 @@ type Api = typeof accountApi;
 
 export const showAccount: Handler<Api, 'GET /me'> = ({ user }) => rereadAccount(user.id);
 
-export const editProfile: Handler<Api, 'PATCH /me'> = ({ user, body }) =>
-  updateAccount(
+export const editProfile: Handler<Api, 'PATCH /me'> = async ({ user, body }) => {
+  const newsTurnedOn = body.notifyNews && !user.notifyNews;
+  const edited = await updateAccount(
     user.id,
-    body.notifyNews && !user.notifyNews ? { ...body, newsSince: new Date() } : body,
+    newsTurnedOn ? { ...body, newsSince: new Date() } : body,
   );
+  if (body.displayName) await renameCreator(edited);
+  return edited;
+};
 
 export const changePassword: Handler<Api, 'PUT /me/password'> = async ({
   user,

@@ -6,8 +6,18 @@ import { testApi } from '../testing/testApi';
 const api = testApi();
 
 const SQUATS = { name: 'Back squat', exerciseId: 'back-squat', sets: 3, reps: 5, restSec: 180 };
-const daysOf = (weeks, perWeek) => placesOf(weeks, perWeek).map((place) => ({ ...place, title: 'Legs', exercises: [SQUATS] }));
-const content = (changes = {}) => ({ title: 'Défi squat', level: 'beginner', goal: 'gain_muscle', location: 'gym', weeks: 2, published: true, days: daysOf(2, 2), ...changes });
+const daysOf = (weeks, perWeek) =>
+  placesOf(weeks, perWeek).map((place) => ({ ...place, title: 'Legs', exercises: [SQUATS] }));
+const content = (changes = {}) => ({
+  title: 'Défi squat',
+  level: 'beginner',
+  goal: 'gain_muscle',
+  location: 'gym',
+  weeks: 2,
+  published: true,
+  days: daysOf(2, 2),
+  ...changes,
+});
 
 async function written(changes = {}) {
   const creator = await api.account({ role: 'creator' });
@@ -15,18 +25,30 @@ async function written(changes = {}) {
   return { creator, program, path: `/programs/${program.id}` };
 }
 
-const listedBy = async (client, creator) => (await client.get(`/programs?creatorId=${creator.id}`)).body.items;
+const listedBy = async (client, creator) =>
+  (await client.get(`/programs?creatorId=${creator.id}`)).body.items;
 
 test('a published program is in the catalogue under its creator, on every process', async () => {
   const [member, other] = [await api.account(), await api.anotherProcess()];
   const { creator, program, path } = await written();
-  expect(program).toMatchObject({ daysPerWeek: 2, minutes: 10, equipment: ['barbell'], creatorName: creator.user.displayName });
+  expect(program).toMatchObject({
+    daysPerWeek: 2,
+    minutes: 10,
+    equipment: ['barbell'],
+    creatorName: creator.user.displayName,
+  });
   expect(await listedBy(member, creator)).toEqual([program]);
-  await eventually(async () => expect(await listedBy(member.at(other), creator)).toEqual([program]));
-  expect((await member.get(`${path}/days`)).body.items[0].exercises[0].videoUrl).toContain('back-squat');
+  await eventually(async () =>
+    expect(await listedBy(member.at(other), creator)).toEqual([program]),
+  );
+  expect((await member.get(`${path}/days`)).body.items[0].exercises[0].videoUrl).toContain(
+    'back-squat',
+  );
 
   await creator.patch('/me', { displayName: 'Coach Kim' }).expect(200);
-  await eventually(async () => expect(await listedBy(member, creator)).toMatchObject([{ creatorName: 'Coach Kim' }]));
+  await eventually(async () =>
+    expect(await listedBy(member, creator)).toMatchObject([{ creatorName: 'Coach Kim' }]),
+  );
 });
 
 test("a draft is its creator's alone, and can change shape", async () => {
@@ -35,7 +57,11 @@ test("a draft is its creator's alone, and can change shape", async () => {
   expect(await listedBy(member, creator)).toEqual([]);
   await member.get(path).expect(404);
   await creator.patch(path, { weeks: 1, days: daysOf(1, 3) }).expect(200);
-  expect((await creator.get(`/me${path}`)).body).toMatchObject({ program: { weeks: 1, daysPerWeek: 3 }, days: { length: 3 }, daysFixed: false });
+  expect((await creator.get(`/me${path}`)).body).toMatchObject({
+    program: { weeks: 1, daysPerWeek: 3 },
+    days: { length: 3 },
+    daysFixed: false,
+  });
   expect((await creator.get('/me/programs')).body.total).toBe(1);
 });
 
@@ -46,7 +72,9 @@ test("a creator cannot read or change another's program, nor a built-in one", as
   await rival.creator.get(`/me${path}`).expect(404);
   await rival.creator.patch(path, { title: 'Mine now' }).expect(404);
   await rival.creator.patch(`${path}/days/${program.id}-w1d1`, { title: 'Mine now' }).expect(404);
-  await rival.creator.patch(`${rival.path}/days/${program.id}-w1d1`, { title: 'Mine now' }).expect(404);
+  await rival.creator
+    .patch(`${rival.path}/days/${program.id}-w1d1`, { title: 'Mine now' })
+    .expect(404);
   await rival.creator.post('/programs', content({ id: program.id })).expect(404);
   await creator.patch(`/programs/${builtIn.id}`, { published: false }).expect(404);
   expect((await creator.get(path)).body).toEqual(program);
@@ -60,7 +88,11 @@ test('once followed, days keep their ids and number, and their content stays edi
 
   await creator.patch(path, { weeks: 1, days: daysOf(1, 4) }).expect(409);
   await creator.patch(path, { days: daysOf(2, 3) }).expect(409);
-  await creator.patch(`${path}/days/${enrolment.dayIds[1]}`, { exercises: [{ name: 'Sled push', durationSec: 3600 }] }).expect(200);
+  await creator
+    .patch(`${path}/days/${enrolment.dayIds[1]}`, {
+      exercises: [{ name: 'Sled push', durationSec: 3600 }],
+    })
+    .expect(200);
   await creator.patch(path, { published: false }).expect(200);
 
   const { items } = (await member.get(`${path}/days`).expect(200)).body;
@@ -73,8 +105,13 @@ test('a first follow that races a change of shape gets the days that remain', as
   for (let round = 0; round < 8; round += 1) {
     const { creator, program, path } = await written();
     const member = await api.account();
-    const [followed] = await Promise.all([member.post('/enrolments', { programId: program.id }), creator.patch(path, { days: daysOf(2, 1) })]);
-    expect((await member.get(`${path}/days`)).body.items.map(({ id }) => id)).toEqual(followed.body.dayIds);
+    const [followed] = await Promise.all([
+      member.post('/enrolments', { programId: program.id }),
+      creator.patch(path, { days: daysOf(2, 1) }),
+    ]);
+    expect((await member.get(`${path}/days`)).body.items.map(({ id }) => id)).toEqual(
+      followed.body.dayIds,
+    );
   }
 });
 
@@ -85,7 +122,10 @@ test('sending a new program again after a lost reply leaves one program', async 
   expect(await listedBy(creator, creator)).toMatchObject([{ id, title: 'Second try' }]);
 });
 
-const firstDay = (exercises) => ({ weeks: 1, days: [{ week: 1, day: 1, title: 'Legs', exercises }] });
+const firstDay = (exercises) => ({
+  weeks: 1,
+  days: [{ week: 1, day: 1, title: 'Legs', exercises }],
+});
 
 test.each([
   [{ title: 'ab' }, 'title', /3–80/],
@@ -93,7 +133,11 @@ test.each([
   [{ days: daysOf(2, 2).slice(1) }, 'days', /Week 1 has no day 1/],
   [firstDay(Array(41).fill(SQUATS)), 'days.0.exercises', /at most 40/],
   [firstDay([{ ...SQUATS, repsMax: 3 }]), 'days.0.exercises.0.repsMax', /at least the reps/],
-  [firstDay([{ ...SQUATS, videoUrl: 'javascript:alert(1)' }]), 'days.0.exercises.0.videoUrl', /web address/],
+  [
+    firstDay([{ ...SQUATS, videoUrl: 'javascript:alert(1)' }]),
+    'days.0.exercises.0.videoUrl',
+    /web address/,
+  ],
   [firstDay([{ ...SQUATS, exerciseId: 'constructor' }]), 'exerciseId', /no exercise/],
 ])('refusal %# names its field and stores nothing', async (changes, field, cause) => {
   const creator = await api.account({ role: 'creator' });

@@ -1,14 +1,26 @@
 import { z } from 'zod';
 import { MediaUrl, pageOf, Paging, text, wholeNumber } from './common';
 import type { Api } from './endpoint';
-import { DayExercise, Goal, Level, Location, MAX_EXERCISES_A_DAY, MAX_WEEKS, Program, ProgramDay } from './programs';
+import {
+  DayExercise,
+  Goal,
+  Level,
+  Location,
+  MAX_EXERCISES_A_DAY,
+  MAX_WEEKS,
+  Program,
+  ProgramDay,
+} from './programs';
 
 export const MAX_DAYS_A_WEEK = 7;
 
-export const AuthoredExercise = DayExercise.refine(({ reps, repsMax }) => repsMax === undefined || (reps !== undefined && repsMax >= reps), {
-  path: ['repsMax'],
-  error: 'The top of the range must be at least the reps',
-});
+export const AuthoredExercise = DayExercise.refine(
+  ({ reps, repsMax }) => repsMax === undefined || (reps !== undefined && repsMax >= reps),
+  {
+    path: ['repsMax'],
+    error: 'The top of the range must be at least the reps',
+  },
+);
 
 export const DayContent = z.object({
   title: text('Day title', 1, 80),
@@ -40,7 +52,10 @@ const ProgramContent = ProgramDetails.extend({
   days: z
     .array(AuthoredDay)
     .min(1, 'Add at least one day')
-    .max(MAX_WEEKS * MAX_DAYS_A_WEEK, `A program has at most ${MAX_WEEKS} weeks of ${MAX_DAYS_A_WEEK} days`),
+    .max(
+      MAX_WEEKS * MAX_DAYS_A_WEEK,
+      `A program has at most ${MAX_WEEKS} weeks of ${MAX_DAYS_A_WEEK} days`,
+    ),
 });
 
 export const NewProgram = ProgramContent.extend({
@@ -63,9 +78,29 @@ export const OwnProgram = z.object({
 export type OwnProgram = z.infer<typeof OwnProgram>;
 
 export const authoringApi = {
-  'GET /me/programs': { summary: 'The programs I wrote, drafts included, newest first', query: Paging, response: pageOf(Program) },
-  'GET /me/programs/:id': { summary: 'One of my programs, whole, for editing', response: OwnProgram },
-  'POST /programs': { summary: 'Write a program', body: NewProgram, response: Program, status: 201 },
-  'PATCH /programs/:id': { summary: 'Change, publish or unpublish my program', body: ProgramChanges, response: Program },
-  'PATCH /programs/:id/days/:dayId': { summary: 'Change one day of my program', body: DayContent.partial(), response: ProgramDay },
+  'GET /me/programs': {
+    summary: 'The programs I wrote, drafts included, newest first',
+    query: Paging,
+    response: pageOf(Program),
+  },
+  'GET /me/programs/:id': {
+    summary: 'One of my programs, whole, for editing',
+    response: OwnProgram,
+  },
+  'POST /programs': {
+    summary: 'Write a program',
+    body: NewProgram,
+    response: Program,
+    status: 201,
+  },
+  'PATCH /programs/:id': {
+    summary: 'Change, publish or unpublish my program',
+    body: ProgramChanges,
+    response: Program,
+  },
+  'PATCH /programs/:id/days/:dayId': {
+    summary: 'Change one day of my program',
+    body: DayContent.partial(),
+    response: ProgramDay,
+  },
 } satisfies Api;

@@ -10,7 +10,12 @@ test('a full grid of days is sound in any order; one day more or fewer is not', 
       const chosen = days[pick % days.length];
       expect(shapeFault(weeks, days.toReversed())).toBeUndefined();
       expect(shapeFault(weeks, [...days, chosen])).toMatch(/twice/);
-      expect(shapeFault(weeks, days.filter((day) => day !== chosen))).toContain(`Week ${chosen.week} has no day ${chosen.day}`);
+      expect(
+        shapeFault(
+          weeks,
+          days.filter((day) => day !== chosen),
+        ),
+      ).toContain(`Week ${chosen.week} has no day ${chosen.day}`);
       expect(shapeFault(weeks - 1, days)).toContain(`in week ${weeks}`);
     }),
   );

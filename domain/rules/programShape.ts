@@ -8,7 +8,10 @@ export interface Place {
 
 /** Every day of a program of that size, in order. */
 export function placesOf(weeks: number, daysPerWeek: number): Place[] {
-  return Array.from({ length: weeks * daysPerWeek }, (_, index) => ({ week: Math.floor(index / daysPerWeek) + 1, day: (index % daysPerWeek) + 1 }));
+  return Array.from({ length: weeks * daysPerWeek }, (_, index) => ({
+    week: Math.floor(index / daysPerWeek) + 1,
+    day: (index % daysPerWeek) + 1,
+  }));
 }
 
 export const placeKey = ({ week, day }: Place): string => `w${week}d${day}`;
@@ -23,11 +26,21 @@ export function shapeFault(weeks: number, days: readonly Place[]): string | unde
   }
   const daysPerWeek = Math.max(1, ...days.map(({ day }) => day));
   const missing = placesOf(weeks, daysPerWeek).find((place) => !given.has(placeKey(place)));
-  return missing && `Week ${missing.week} has no day ${missing.day}: every week needs the same days`;
+  return (
+    missing && `Week ${missing.week} has no day ${missing.day}: every week needs the same days`
+  );
 }
 
 /** As far apart as the week allows, with Sunday kept free while it can be. */
-const SPACED_WEEKDAYS = [[0], [0, 3], [0, 2, 4], [0, 1, 3, 4], [0, 1, 2, 4, 5], [0, 1, 2, 3, 4, 5], [0, 1, 2, 3, 4, 5, 6]];
+const SPACED_WEEKDAYS = [
+  [0],
+  [0, 3],
+  [0, 2, 4],
+  [0, 1, 3, 4],
+  [0, 1, 2, 4, 5],
+  [0, 1, 2, 3, 4, 5],
+  [0, 1, 2, 3, 4, 5, 6],
+];
 
 export function spacedWeekdays(daysPerWeek: number): number[] {
   return SPACED_WEEKDAYS[daysPerWeek - 1] ?? [];
@@ -39,6 +52,8 @@ export function equipmentFor(
   findExercise: (id: string) => Pick<Exercise, 'equipment'> | undefined,
 ): Equipment[] {
   const lines = days.flatMap(({ exercises }) => exercises);
-  const needed = new Set(lines.flatMap(({ exerciseId }) => (exerciseId && findExercise(exerciseId)?.equipment) || []));
+  const needed = new Set(
+    lines.flatMap(({ exerciseId }) => (exerciseId && findExercise(exerciseId)?.equipment) || []),
+  );
   return Equipment.options.filter((item) => needed.has(item));
 }

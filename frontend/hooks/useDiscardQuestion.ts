@@ -4,7 +4,13 @@ import { useAccount } from '@/stores/account';
 import { confirm } from '@/stores/confirmations';
 
 export function confirmDiscard(): Promise<boolean> {
-  return confirm({ title: 'Discard what you typed?', message: 'It has not been saved.', confirmLabel: 'Discard', cancelLabel: 'Keep editing', destructive: true });
+  return confirm({
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
 }
 
 /** Asks before leaving a form with unsaved text. Call what it returns once the text is saved. */

@@ -8,7 +8,6 @@ import { useUser } from '@/stores/account';
 import { outbox, useOutbox } from '@/stores/outbox';
 import { toast } from '@/stores/toasts';
 import { counted } from '@/utils/words';
-import { useSessionUpkeep } from './useSessionUpkeep';
 
 function idsOf(contents: OutboxContents | undefined, status: 'waiting' | 'refused'): string[] {
   return (contents?.logs ?? []).filter((log) => log.status === status).map(({ id }) => id);
@@ -18,8 +17,6 @@ function idsOf(contents: OutboxContents | undefined, status: 'waiting' | 'refuse
 export function useOutboxDelivery(): void {
   const { id: userId } = useUser();
   const client = useQueryClient();
-  // A "Complete" that a crash cut short reaches the outbox when the session is restored.
-  useSessionUpkeep();
 
   useEffect(() => {
     const courier = createCourier(() => outbox.deliver(userId, () => refreshAfterDelivery(client)));
@@ -29,7 +26,8 @@ export function useOutboxDelivery(): void {
       const gained = (status: 'waiting' | 'refused'): boolean =>
         idsOf(now, status).some((id) => !idsOf(before, status).includes(id));
       wakeIf(gained('waiting'));
-      if (gained('refused')) {
+      // One refused before this start has been announced, and History still marks it.
+      if (before && gained('refused')) {
         toast({ kind: 'error', message: 'A session was not accepted. Fix it in History.' });
       } else if (now && now.unreadable > (before?.unreadable ?? 0)) {
         const sessions = counted(now.unreadable, 'saved session');

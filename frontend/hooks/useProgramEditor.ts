@@ -44,9 +44,14 @@ export function useProgramEditor(programId: string, draft: ProgramDraft): Editor
   const { submit, busy, problem } = useSubmit(
     form,
     async (program) => {
-      const { published } = await saveProgram.mutateAsync({ ...program, published: publishing.current });
+      const { published } = await saveProgram.mutateAsync({
+        ...program,
+        published: publishing.current,
+      });
       await onPhone.clear();
-      toast({ message: published ? 'Published in the catalogue' : 'Saved, and not in the catalogue' });
+      toast({
+        message: published ? 'Published in the catalogue' : 'Saved, and not in the catalogue',
+      });
       goBack('/creator');
     },
     (errors) => showWeek(firstFaultyDay(errors)?.week ?? week),
@@ -54,7 +59,8 @@ export function useProgramEditor(programId: string, draft: ProgramDraft): Editor
 
   // The field at fault may be far from the buttons, so its message is repeated beside them.
   function firstFault(errors: FieldErrors<ProgramDraft>): string | undefined {
-    const detail = errors.title ?? errors.description ?? errors.level ?? errors.goal ?? errors.location;
+    const detail =
+      errors.title ?? errors.description ?? errors.level ?? errors.goal ?? errors.location;
     const place = firstFaultyDay(errors);
     if (detail || !place) return detail?.message;
     const day = errors.days?.[placeKey(place)];

@@ -1,4 +1,10 @@
-import { get, type FieldErrors, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { messageOf, Refusal } from '@/utils/errors';
 
 interface Submission {

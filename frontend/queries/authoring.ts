@@ -1,6 +1,12 @@
 import { authoringApi } from '@gym/domain/contracts/authoring';
 import type { Program } from '@gym/domain/contracts/programs';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { callerFor } from '@/services/api';
 import { savedDraft } from '@/services/savedDrafts';
@@ -32,10 +38,16 @@ export function useEditing(id: string): UseQueryResult<Editing> {
     queryKey: ['editing', id],
     async queryFn() {
       const unsent = await savedDraft(userId, id).read();
-      const own = id === NEW_PROGRAM ? undefined : await call('GET /me/programs/:id', { params: { id } });
+      const own =
+        id === NEW_PROGRAM ? undefined : await call('GET /me/programs/:id', { params: { id } });
       const stored = own ? draftOf(own) : blankDraft(randomUUID());
       const fixed = own?.daysFixed && { weeks: stored.weeks, daysPerWeek: stored.daysPerWeek };
-      return { draft: { ...(unsent ?? stored), ...fixed }, resumed: unsent !== null, published: own?.program.published ?? false, daysFixed: Boolean(fixed) };
+      return {
+        draft: { ...(unsent ?? stored), ...fixed },
+        resumed: unsent !== null,
+        published: own?.program.published ?? false,
+        daysFixed: Boolean(fixed),
+      };
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -43,13 +55,18 @@ export function useEditing(id: string): UseQueryResult<Editing> {
   });
 }
 
-export function useSaveProgram(programId: string): UseMutationResult<Program, Error, FinishedProgram & { published: boolean }> {
+export function useSaveProgram(
+  programId: string,
+): UseMutationResult<Program, Error, FinishedProgram & { published: boolean }> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: ({ id, ...body }) =>
-      programId === NEW_PROGRAM ? call('POST /programs', { body: { id, ...body } }) : call('PATCH /programs/:id', { params: { id }, body }),
+      programId === NEW_PROGRAM
+        ? call('POST /programs', { body: { id, ...body } })
+        : call('PATCH /programs/:id', { params: { id }, body }),
     onSuccess({ id }) {
-      for (const queryKey of [PROGRAMS_KEY, programDaysQuery(id).queryKey]) void client.invalidateQueries({ queryKey });
+      for (const queryKey of [PROGRAMS_KEY, programDaysQuery(id).queryKey])
+        void client.invalidateQueries({ queryKey });
     },
     meta: { formShowsError: true },
   });

@@ -1,4 +1,10 @@
-import { DayContent, MAX_DAYS_A_WEEK, ProgramDetails, type AuthoredDay, type OwnProgram } from '@gym/domain/contracts/authoring';
+import {
+  DayContent,
+  MAX_DAYS_A_WEEK,
+  ProgramDetails,
+  type AuthoredDay,
+  type OwnProgram,
+} from '@gym/domain/contracts/authoring';
 import { MediaUrl, wholeNumber } from '@gym/domain/contracts/common';
 import { DayExercise, Goal, Level, Location, MAX_WEEKS } from '@gym/domain/contracts/programs';
 import { placeKey, placesOf } from '@gym/domain/rules/programShape';
@@ -26,7 +32,9 @@ export type ProgramDraft = z.infer<typeof ProgramDraft>;
 const EVERY_PLACE = placesOf(MAX_WEEKS, MAX_DAYS_A_WEEK);
 
 export function blankDraft(id: string): ProgramDraft {
-  const days = Object.fromEntries(EVERY_PLACE.map((place) => [placeKey(place), { title: `Day ${place.day}`, exercises: [] }]));
+  const days = Object.fromEntries(
+    EVERY_PLACE.map((place) => [placeKey(place), { title: `Day ${place.day}`, exercises: [] }]),
+  );
   return { id, title: '', description: '', coverUrl: null, weeks: 4, daysPerWeek: 3, days };
 }
 
@@ -36,17 +44,24 @@ export function draftOf({ program, days }: OwnProgram): ProgramDraft {
 }
 
 export function copyWeek({ days, weeks }: ProgramDraft, week: number): ProgramDraft['days'] {
-  const copies = placesOf(weeks, MAX_DAYS_A_WEEK).map((place) => [placeKey(place), DraftDay.parse(days[placeKey({ ...place, week })])] as const);
+  const copies = placesOf(weeks, MAX_DAYS_A_WEEK).map(
+    (place) => [placeKey(place), DraftDay.parse(days[placeKey({ ...place, week })])] as const,
+  );
   return { ...days, ...Object.fromEntries(copies) };
 }
 
-export type FinishedProgram = z.infer<typeof ProgramDetails> & { id: string; weeks: number; days: AuthoredDay[] };
+export type FinishedProgram = z.infer<typeof ProgramDetails> & {
+  id: string;
+  weeks: number;
+  days: AuthoredDay[];
+};
 
 /** Checks a draft by the API's own rules, and puts each objection at the draft's field. */
 export const FinishedDraft = ProgramDraft.transform((draft, context): FinishedProgram => {
   function checked<Value>(schema: z.ZodType<Value>, value: unknown, at: string[]): Value {
     const { data, error } = schema.safeParse(value);
-    for (const { message, path } of error?.issues ?? []) context.addIssue({ code: 'custom', message, path: [...at, ...path] });
+    for (const { message, path } of error?.issues ?? [])
+      context.addIssue({ code: 'custom', message, path: [...at, ...path] });
     return data ?? z.NEVER;
   }
   const details = checked(ProgramDetails, draft, []);

@@ -1,9 +1,16 @@
 import { fieldsOf, TypedExercise } from './typedExercise';
 
-const typed = (changes) => TypedExercise.safeParse({ ...fieldsOf(), name: 'Sled push', ...changes });
+const typed = (changes) =>
+  TypedExercise.safeParse({ ...fieldsOf(), name: 'Sled push', ...changes });
 
 test('spaces and spellings of a time make no difference', () => {
-  const { data } = typed({ name: ' Sled push ', sets: ' 4', reps: '', durationSec: '1,5 min', restSec: '0' });
+  const { data } = typed({
+    name: ' Sled push ',
+    sets: ' 4',
+    reps: '',
+    durationSec: '1,5 min',
+    restSec: '0',
+  });
   expect(data).toEqual({ name: 'Sled push', sets: 4, durationSec: 90, restSec: 0, perSide: false });
   expect(TypedExercise.parse(fieldsOf(data))).toEqual(data);
 });
@@ -16,5 +23,7 @@ test.each([
   [{ restSec: '1.30' }, 'restSec', /such as 1:30/],
   [{ restSec: '20 min' }, 'restSec', /between 0 and 900/],
 ])('%j is refused at its field', (changes, field, cause) => {
-  expect(typed(changes).error?.issues).toMatchObject([{ path: [field], message: expect.stringMatching(cause) }]);
+  expect(typed(changes).error?.issues).toMatchObject([
+    { path: [field], message: expect.stringMatching(cause) },
+  ]);
 });

@@ -6,8 +6,15 @@ import { z } from 'zod';
 
 const blankIsNone = z.string().transform((text) => text.trim() || undefined);
 
-const NoRest = z.string().transform((text) => text.replace(/[0:]/g, '')).pipe(z.literal('')).transform(() => 0);
-const TypedRest = z.union([NoRest, TypedDuration], 'Enter seconds, or minutes and seconds such as 1:30');
+const NoRest = z
+  .string()
+  .transform((text) => text.replace(/[0:]/g, ''))
+  .pipe(z.literal(''))
+  .transform(() => 0);
+const TypedRest = z.union(
+  [NoRest, TypedDuration],
+  'Enter seconds, or minutes and seconds such as 1:30',
+);
 
 const Fields = z.object({
   name: z.string(),
@@ -24,17 +31,28 @@ const Fields = z.object({
 export type ExerciseFields = z.input<typeof Fields>;
 
 /** An exercise as a creator types it. */
-export const TypedExercise = Fields.refine(({ reps, durationSec }) => (reps === undefined) !== (durationSec === undefined), {
-  path: ['reps'],
-  error: 'Give either reps or a time',
-})
+export const TypedExercise = Fields.refine(
+  ({ reps, durationSec }) => (reps === undefined) !== (durationSec === undefined),
+  {
+    path: ['reps'],
+    error: 'Give either reps or a time',
+  },
+)
   .transform((line): DayExercise => line)
   .pipe(AuthoredExercise);
 
 const NEW_LINE: DayExercise = { name: '', sets: 3, reps: 10, restSec: 60 };
 
 export function fieldsOf(line = NEW_LINE): ExerciseFields {
-  const { sets = 1, reps = '', repsMax = '', durationSec, restSec, note = '', perSide = false } = line;
+  const {
+    sets = 1,
+    reps = '',
+    repsMax = '',
+    durationSec,
+    restSec,
+    note = '',
+    perSide = false,
+  } = line;
   return {
     ...line,
     perSide,

@@ -30,10 +30,26 @@ const COUNTS = {
 function ChoiceField({ form, name }: { form: DraftForm; name: keyof typeof CHOICES }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   const choices = Object.entries(CHOICES[name].labels).map(([value, label]) => ({ value, label }));
-  return <Choices label={CHOICES[name].label} choices={choices} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <Choices
+      label={CHOICES[name].label}
+      choices={choices}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
-function CountField({ form, name, fixed }: { form: DraftForm; name: keyof typeof COUNTS; fixed: boolean }): ReactNode {
+function CountField({
+  form,
+  name,
+  fixed,
+}: {
+  form: DraftForm;
+  name: keyof typeof COUNTS;
+  fixed: boolean;
+}): ReactNode {
   const { value, onChange } = useController({ control: form.control, name }).field;
   const { label, most } = COUNTS[name];
   return (
@@ -41,11 +57,21 @@ function CountField({ form, name, fixed }: { form: DraftForm; name: keyof typeof
       <Text variant="row" style={{ flex: 1 }}>
         {label}
       </Text>
-      <IconButton icon={Minus} label={`Fewer ${label.toLowerCase()}`} disabled={fixed || value <= 1} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon={Minus}
+        label={`Fewer ${label.toLowerCase()}`}
+        disabled={fixed || value <= 1}
+        onPress={() => onChange(value - 1)}
+      />
       <Text variant="section" centred aria-live="polite" style={{ minWidth: 28 }}>
         {value}
       </Text>
-      <IconButton icon={Plus} label={`More ${label.toLowerCase()}`} disabled={fixed || value >= most} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon={Plus}
+        label={`More ${label.toLowerCase()}`}
+        disabled={fixed || value >= most}
+        onPress={() => onChange(value + 1)}
+      />
     </Stack>
   );
 }
@@ -63,16 +89,32 @@ export function DetailsFields({ form, cover, daysFixed }: Props): ReactNode {
     <>
       <Card gap="gutter">
         <FormField control={control} name="title" label="Title" />
-        <FormField control={control} name="description" label="Description" multiline placeholder="Who it is for, what a week looks like and how it progresses" />
+        <FormField
+          control={control}
+          name="description"
+          label="Description"
+          multiline
+          placeholder="Who it is for, what a week looks like and how it progresses"
+        />
         <ChoiceField form={form} name="level" />
         <ChoiceField form={form} name="goal" />
         <ChoiceField form={form} name="location" />
-        <MediaField noun="cover" upload={cover} url={coverUrl} onRemove={() => setValue('coverUrl', null)} />
+        <MediaField
+          noun="cover"
+          upload={cover}
+          url={coverUrl}
+          onRemove={() => setValue('coverUrl', null)}
+        />
       </Card>
       <Card>
         <CountField form={form} name="weeks" fixed={daysFixed} />
         <CountField form={form} name="daysPerWeek" fixed={daysFixed} />
-        {daysFixed && <Notice accent="primary" message="This program has been followed, so its size is fixed. You can still change every day." />}
+        {daysFixed && (
+          <Notice
+            accent="primary"
+            message="This program has been followed, so its size is fixed. You can still change every day."
+          />
+        )}
       </Card>
     </>
   );

@@ -38,7 +38,10 @@ interface Props {
 export function ExerciseSheet({ line, onSave, onRemove, onClose }: Props): ReactNode {
   const form = useForm({ resolver: zodResolver(TypedExercise), defaultValues: fieldsOf(line) });
   const { control, setValue } = form;
-  const [name, exerciseId, videoUrl, perSide] = useWatch({ control, name: ['name', 'exerciseId', 'videoUrl', 'perSide'] });
+  const [name, exerciseId, videoUrl, perSide] = useWatch({
+    control,
+    name: ['name', 'exerciseId', 'videoUrl', 'perSide'],
+  });
   const upload = useUpload('video', (url) => setValue('videoUrl', url, { shouldDirty: true }));
   const uploading = upload.percent !== undefined;
   const unsaved = form.formState.isDirty || uploading;
@@ -46,7 +49,12 @@ export function ExerciseSheet({ line, onSave, onRemove, onClose }: Props): React
 
   function pick(exercise: Exercise): void {
     const dose = exercise.measure === 'time' && { reps: '', repsMax: '', durationSec: '0:30' };
-    const picked = { name: exercise.name, exerciseId: exercise.id, perSide: exercise.perSide, videoUrl: videoUrl ?? exercise.videoUrl };
+    const picked = {
+      name: exercise.name,
+      exerciseId: exercise.id,
+      perSide: exercise.perSide,
+      videoUrl: videoUrl ?? exercise.videoUrl,
+    };
     form.reset({ ...form.getValues(), ...picked, ...dose }, { keepDefaultValues: true });
   }
 
@@ -57,11 +65,24 @@ export function ExerciseSheet({ line, onSave, onRemove, onClose }: Props): React
       footer={
         <Stack row gap="sm">
           {line && <Button kind="danger" label="Remove" onPress={onRemove} />}
-          <Button label={line ? 'Done' : 'Add'} disabled={uploading} onPress={save} style={{ flex: 1 }} />
+          <Button
+            label={line ? 'Done' : 'Add'}
+            disabled={uploading}
+            onPress={save}
+            style={{ flex: 1 }}
+          />
         </Stack>
       }
     >
-      <FormField control={control} name="name" label="Exercise" placeholder="Search the library, or name your own" autoFocus={!line} readOnly={!!exerciseId} hint={exerciseId && 'From the library, with its cues'} />
+      <FormField
+        control={control}
+        name="name"
+        label="Exercise"
+        placeholder="Search the library, or name your own"
+        autoFocus={!line}
+        readOnly={!!exerciseId}
+        hint={exerciseId && 'From the library, with its cues'}
+      />
       {!exerciseId && <LibraryMatches typed={name} onPick={pick} />}
       {NUMBER_ROWS.map((row) => (
         <Stack key={row[0].name} row gap="sm" align="flex-start">
@@ -73,10 +94,20 @@ export function ExerciseSheet({ line, onSave, onRemove, onClose }: Props): React
         </Stack>
       ))}
       <Stack row>
-        <Chip label="Each side" selected={perSide} onPress={() => setValue('perSide', !perSide, { shouldDirty: true })} />
+        <Chip
+          label="Each side"
+          selected={perSide}
+          onPress={() => setValue('perSide', !perSide, { shouldDirty: true })}
+        />
       </Stack>
       <FormField control={control} name="note" label="Note (optional)" />
-      <MediaField noun="video" upload={upload} url={videoUrl} preview={<Demonstration name={name} videoUrl={videoUrl} />} onRemove={() => setValue('videoUrl', undefined, { shouldDirty: true })} />
+      <MediaField
+        noun="video"
+        upload={upload}
+        url={videoUrl}
+        preview={<Demonstration name={name} videoUrl={videoUrl} />}
+        onRemove={() => setValue('videoUrl', undefined, { shouldDirty: true })}
+      />
     </Sheet>
   );
 }

@@ -13,14 +13,27 @@ import { confirm } from '@/stores/confirmations';
 import { DetailsFields } from './DetailsFields';
 import { WeekEditor } from './WeekEditor';
 
-function Form({ id, header, editing }: { id: string; header: ReactNode; editing: Editing }): ReactNode {
+function Form({
+  id,
+  header,
+  editing,
+}: {
+  id: string;
+  header: ReactNode;
+  editing: Editing;
+}): ReactNode {
   const { draft, resumed, published, daysFixed } = editing;
   const { form, week, showWeek, save, discard, busy, problem } = useProgramEditor(id, draft);
   const cover = useUpload('cover', (url) => form.setValue('coverUrl', url));
   const waiting = { disabled: busy || cover.percent !== undefined, style: { flex: 1 } };
 
   async function askToDiscard(): Promise<void> {
-    const question = { title: 'Discard these changes?', message: 'They were never saved to the server.', confirmLabel: 'Discard', destructive: true };
+    const question = {
+      title: 'Discard these changes?',
+      message: 'They were never saved to the server.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    };
     if (await confirm(question)) await discard();
   }
 
@@ -31,13 +44,29 @@ function Form({ id, header, editing }: { id: string; header: ReactNode; editing:
         <>
           <Notice message={problem} />
           <Stack row gap="sm" align="stretch">
-            <Button {...waiting} kind="secondary" label={published ? 'Unpublish' : 'Save draft'} onPress={() => save(false)} />
-            <Button {...waiting} label={published ? 'Save changes' : 'Publish'} busy={busy} onPress={() => save(true)} />
+            <Button
+              {...waiting}
+              kind="secondary"
+              label={published ? 'Unpublish' : 'Save draft'}
+              onPress={() => save(false)}
+            />
+            <Button
+              {...waiting}
+              label={published ? 'Save changes' : 'Publish'}
+              busy={busy}
+              onPress={() => save(true)}
+            />
           </Stack>
         </>
       }
     >
-      {resumed && <Notice accent="primary" message="Here is what you had written." action={{ label: 'Discard', onPress: askToDiscard }} />}
+      {resumed && (
+        <Notice
+          accent="primary"
+          message="Here is what you had written."
+          action={{ label: 'Discard', onPress: askToDiscard }}
+        />
+      )}
       <DetailsFields form={form} cover={cover} daysFixed={daysFixed} />
       <WeekEditor form={form} week={week} onWeek={showWeek} />
     </Screen>
@@ -47,7 +76,9 @@ function Form({ id, header, editing }: { id: string; header: ReactNode; editing:
 export function ProgramEditor(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const editing = useEditing(id);
-  const header = <PageHeader title={id === NEW_PROGRAM ? 'New program' : 'Edit program'} fallback="/creator" />;
+  const header = (
+    <PageHeader title={id === NEW_PROGRAM ? 'New program' : 'Edit program'} fallback="/creator" />
+  );
   if (editing.data) return <Form id={id} header={header} editing={editing.data} />;
   return (
     <Screen header={header}>

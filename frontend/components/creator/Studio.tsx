@@ -12,7 +12,7 @@ import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from "@/components/ui/Text";
+import { Text } from '@/components/ui/Text';
 import { NEW_PROGRAM, useOwnPrograms } from '@/queries/authoring';
 import { counted, dotted } from '@/utils/words';
 
@@ -24,7 +24,12 @@ function OwnProgramRow({ program }: { program: Program }): ReactNode {
     <Row
       title={title}
       detail={dotted(counted(followerCount, 'follower'), counted(weeks, 'week'))}
-      trailing={<Badge label={published ? 'Published' : 'Draft'} accent={published ? 'success' : 'secondary'} />}
+      trailing={
+        <Badge
+          label={published ? 'Published' : 'Draft'}
+          accent={published ? 'success' : 'secondary'}
+        />
+      }
       onPress={() => edit(id)}
     />
   );
@@ -32,18 +37,35 @@ function OwnProgramRow({ program }: { program: Program }): ReactNode {
 
 export function Studio(): ReactNode {
   return (
-    <Screen fixed header={<PageHeader title="Creator studio" fallback="/member" />} footer={<Button icon={Plus} label="Write a program" onPress={() => edit(NEW_PROGRAM)} />}>
+    <Screen
+      fixed
+      header={<PageHeader title="Creator studio" fallback="/member" />}
+      footer={<Button icon={Plus} label="Write a program" onPress={() => edit(NEW_PROGRAM)} />}
+    >
       <List
         query={useOwnPrograms()}
         header={
           <Stack gap="lg">
-            <Row icon={Video} title="Live sessions" detail="Schedule, start and end" onPress={() => router.push('/creator/live')} />
-            <Text variant="section" role="heading" aria-level={2}>My programs</Text>
+            <Row
+              icon={Video}
+              title="Live sessions"
+              detail="Schedule, start and end"
+              onPress={() => router.push('/creator/live')}
+            />
+            <Text variant="section" role="heading" aria-level={2}>
+              My programs
+            </Text>
           </Stack>
         }
         keyOf={(program) => program.id}
         renderItem={(program) => <OwnProgramRow program={program} />}
-        empty={<EmptyCard icon={NotebookPen} title="No programs yet" message="Write one, and members will find it in the catalogue under your name." />}
+        empty={
+          <EmptyCard
+            icon={NotebookPen}
+            title="No programs yet"
+            message="Write one, and members will find it in the catalogue under your name."
+          />
+        }
       />
     </Screen>
   );

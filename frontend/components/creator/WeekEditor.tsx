@@ -24,8 +24,15 @@ export function WeekEditor({ form, week, onWeek }: Props): ReactNode {
 
   async function copyToOthers(): Promise<void> {
     const draft = form.getValues();
-    const overwrites = places.some((place) => place.week !== week && draft.days[placeKey(place)]?.exercises.length);
-    const question = { title: 'Replace the other weeks?', message: `Each will become a copy of week ${week}.`, confirmLabel: 'Replace', destructive: true };
+    const overwrites = places.some(
+      (place) => place.week !== week && draft.days[placeKey(place)]?.exercises.length,
+    );
+    const question = {
+      title: 'Replace the other weeks?',
+      message: `Each will become a copy of week ${week}.`,
+      confirmLabel: 'Replace',
+      destructive: true,
+    };
     if (overwrites && !(await confirm(question))) return;
     form.setValue('days', copyWeek(draft, week), { shouldValidate: form.formState.isSubmitted });
     toast({ message: `Week ${week} copied to the others` });
@@ -33,7 +40,12 @@ export function WeekEditor({ form, week, onWeek }: Props): ReactNode {
 
   return (
     <Stack>
-      <WeekStepper unit="week" canGoBack={week > 1} canGoOn={week < weeks} onStep={(by) => onWeek(week + by)}>
+      <WeekStepper
+        unit="week"
+        canGoBack={week > 1}
+        canGoOn={week < weeks}
+        onStep={(by) => onWeek(week + by)}
+      >
         <Text variant="section" role="heading" aria-level={2}>{`Week ${week} of ${weeks}`}</Text>
       </WeekStepper>
       {places
@@ -41,7 +53,14 @@ export function WeekEditor({ form, week, onWeek }: Props): ReactNode {
         .map((place) => (
           <DayEditor key={placeKey(place)} form={form} place={place} />
         ))}
-      {weeks > 1 && <Button kind="secondary" icon={Copy} label="Copy this week to the others" onPress={copyToOthers} />}
+      {weeks > 1 && (
+        <Button
+          kind="secondary"
+          icon={Copy}
+          label="Copy this week to the others"
+          onPress={copyToOthers}
+        />
+      )}
     </Stack>
   );
 }

@@ -10,7 +10,9 @@ import { useEnrolments } from '@/queries/enrolments';
 import { useTrainingWeeks } from '@/queries/history';
 import { useNews } from '@/queries/news';
 import { HomeHero } from './HomeHero';
+import { NextClass } from './NextClass';
 import { QuickActions } from './QuickActions';
+import { ReferralBanner } from './ReferralBanner';
 import { TodayCard } from './TodayCard';
 
 const MOST_ROWS = 3;
@@ -59,9 +61,11 @@ export function HomeScreen(): ReactNode {
     <Screen hero={<HomeHero />}>
       <TodayCard />
       <QuickActions />
+      <NextClass />
       <MyPrograms />
       <ThisWeek />
       <LatestNews />
+      <ReferralBanner />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useIsRestoring, type Query } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 import { createQueryClient } from '@/queries/client';
@@ -16,10 +16,6 @@ function reportFailure(): void {
   toast({ kind: 'error', message: 'Could not save for offline use. The phone may be full.' });
 }
 
-function AfterRestore({ children }: { children: ReactNode }): ReactNode {
-  return useIsRestoring() ? null : children;
-}
-
 /** One member's server data. Keyed by account, so none of it is ever shown to the next. */
 export function AccountCache({
   userId,
@@ -32,7 +28,7 @@ export function AccountCache({
   const [persister] = useState(() => offlineCacheFor(userId, client, reportFailure));
   return (
     <PersistQueryClientProvider client={client} persistOptions={{ persister, dehydrateOptions }}>
-      <AfterRestore>{children}</AfterRestore>
+      {children}
     </PersistQueryClientProvider>
   );
 }

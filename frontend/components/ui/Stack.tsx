@@ -28,7 +28,7 @@ export function Stack({
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align ?? (row ? 'center' : 'stretch'),
     justifyContent: justify,
-    gap: gap && space[gap],
+    gap: gap ? space[gap] : undefined,
   };
   return <View {...props} style={[layout, grow && { flex: 1 }, style]} />;
 }

@@ -1,1 +1,5 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(
+  async () => (await import('@/components/history/HistoryScreen')).HistoryScreen,
+);

@@ -1,1 +1,5 @@
-export { ExerciseProgress as default } from '@/components/history/ExerciseProgress';
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(
+  async () => (await import('@/components/history/ExerciseProgress')).ExerciseProgress,
+);

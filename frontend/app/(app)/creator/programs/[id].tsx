@@ -1,3 +1,5 @@
 import { loadLater } from '@/components/shell/loadLater';
 
-export default loadLater(async () => (await import('@/components/creator/ProgramEditor')).ProgramEditor);
+export default loadLater(
+  async () => (await import('@/components/creator/ProgramEditor')).ProgramEditor,
+);

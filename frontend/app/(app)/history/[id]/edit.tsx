@@ -1,1 +1,3 @@
-export { LogEditor as default } from '@/components/history/LogEditor';
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(async () => (await import('@/components/history/LogEditor')).LogEditor);

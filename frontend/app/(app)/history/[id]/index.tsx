@@ -1,1 +1,3 @@
-export { LogScreen as default } from '@/components/history/LogScreen';
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(async () => (await import('@/components/history/LogScreen')).LogScreen);
