@@ -118,3 +118,12 @@ export async function completeEarly(page: Screen) {
   await button(page, 'Complete anyway').click();
   await expect(page.getByRole('heading', { name: 'Session complete' })).toBeVisible();
 }
+
+/** Logs the open exercise, with a first weight if it asks for one, and completes the session. */
+export async function logFirstExercise(page: Screen) {
+  await expect(tick(page, 1)).toBeVisible();
+  if (await button(page, 'Enter weight').isVisible()) await weightField(page, 1).fill('20');
+  await tick(page, 1).click();
+  await completeEarly(page);
+  await expect(page.getByText('Saved to your account')).toBeVisible();
+}
