@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
+import { serveCalls } from './services/callSocket';
 import { servePushes } from './services/pushSocket';
 
 const MAX_MESSAGE_BYTES = 100_000;
@@ -13,6 +14,6 @@ export async function attachSockets(httpServer: HttpServer): Promise<() => Promi
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
   io.use((_socket, next) => next(new Error('not_found')));
-  await servePushes(io);
+  await Promise.all([servePushes(io), serveCalls(io)]);
   return async () => void io.engine.close();
 }

@@ -1,0 +1,3 @@
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(async () => (await import('@/components/live/ScheduleForm')).ScheduleForm);

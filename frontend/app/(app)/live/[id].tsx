@@ -1,0 +1,5 @@
+import { loadLater } from '@/components/shell/loadLater';
+
+export default loadLater(
+  async () => (await import('@/components/live/call/CallScreen')).CallScreen,
+);

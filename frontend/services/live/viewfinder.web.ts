@@ -1,0 +1,1 @@
+export { openCamera as openViewfinder } from './devices';
