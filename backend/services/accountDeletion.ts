@@ -3,6 +3,7 @@ import { Booking } from '../models/Booking';
 import { DeletedLog } from '../models/DeletedLog';
 import { Enrolment } from '../models/Enrolment';
 import { ExerciseRecord } from '../models/ExerciseRecord';
+import { LiveSession } from '../models/LiveSession';
 import { LogTally } from '../models/LogTally';
 import { MailedCode } from '../models/MailedCode';
 import { Membership } from '../models/Membership';
@@ -52,6 +53,7 @@ async function erase({ _id: userId, email }: UserRow, session: ClientSession): P
     LogTally.deleteOne({ _id: userId }),
     Referral.deleteMany({ referrerId: userId }),
     Referral.deleteOne({ inviteeUserId: { $eq: userId, $gt: '' } }),
+    LiveSession.deleteMany({ coachId: userId }),
     Push.updateMany({ audience: userId }, { $pull: { audience: userId } }),
     PushReceipt.deleteMany({ _id: { $regex: `^${userId}:` } }),
     MailedCode.deleteOne({ _id: email }),

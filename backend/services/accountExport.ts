@@ -5,6 +5,7 @@ import { Debit } from '../models/Debit';
 import type { Row } from '../models/defineModel';
 import { Enrolment } from '../models/Enrolment';
 import { ExerciseRecord } from '../models/ExerciseRecord';
+import { LiveSession } from '../models/LiveSession';
 import { Membership } from '../models/Membership';
 import { PlanSlot } from '../models/PlanSlot';
 import { Program, toProgram } from '../models/Program';
@@ -48,6 +49,7 @@ export async function* accountExport(account: Account, now: Date): AsyncGenerato
     exerciseRecords: listOf(ExerciseRecord, { userId }, ({ record }) => record),
     programs: listOf(Program, { creatorId: userId }, toProgram),
     programDays: listOf(ProgramDay, { programId: { $in: programIds } }),
+    liveSessions: listOf(LiveSession, { coachId: userId }, ({ seats, ...row }) => toResource(row)),
   };
   yield `{"exportedAt":${JSON.stringify(now)},"account":${JSON.stringify(account)}`;
   for (const [name, rows] of Object.entries(lists)) {
