@@ -1,5 +1,6 @@
-import { Equipment } from '@gym/domain/contracts/exercises';
+import type { Equipment } from '@gym/domain/contracts/exercises';
 import type { Program, ProgramDay } from '@gym/domain/contracts/programs';
+import { equipmentFor } from '@gym/domain/rules/programShape';
 import { programMinutes } from '@gym/domain/rules/sessionLength';
 import { coverUrl } from '../mediaUrls';
 import { buildWeek } from './buildWeek';
@@ -14,18 +15,15 @@ export type BuiltInProgram = Omit<Program, 'followerCount' | 'published'> & {
   days: ProgramDay[];
 };
 
-export function equipmentFor(days: readonly ProgramDay[]): Equipment[] {
-  const ids = new Set<string | undefined>();
-  for (const day of days) for (const line of day.exercises) ids.add(line.exerciseId);
-  const needed = new Set([...ids].flatMap((exerciseId) => exerciseOf({ exerciseId }).equipment));
-  return Equipment.options.filter((item) => needed.has(item));
+export function equipmentOf(days: readonly ProgramDay[]): Equipment[] {
+  return equipmentFor(days, (exerciseId) => exerciseOf({ exerciseId }));
 }
 
 export function buildProgram(family: Family, edition: Edition, nextTitle: string): BuiltInProgram {
   const days = weeksOf(family, edition).flatMap((week) => buildWeek(family, edition, week));
   const suggestedWeekdays = sessionsOf(edition).map(({ weekday }) => weekday);
   const minutes = programMinutes(days);
-  const equipment = equipmentFor(days);
+  const equipment = equipmentOf(days);
   return {
     id: edition.id,
     familyId: family.id,

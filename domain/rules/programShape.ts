@@ -51,9 +51,8 @@ export function equipmentFor(
   days: readonly { exercises: readonly DayExercise[] }[],
   findExercise: (id: string) => Pick<Exercise, 'equipment'> | undefined,
 ): Equipment[] {
-  const lines = days.flatMap(({ exercises }) => exercises);
-  const needed = new Set(
-    lines.flatMap(({ exerciseId }) => (exerciseId && findExercise(exerciseId)?.equipment) || []),
-  );
+  const ids = new Set<string | undefined>();
+  for (const day of days) for (const line of day.exercises) ids.add(line.exerciseId);
+  const needed = new Set([...ids].flatMap((id) => (id && findExercise(id)?.equipment) || []));
   return Equipment.options.filter((item) => needed.has(item));
 }

@@ -1,7 +1,7 @@
 import { Level } from '@gym/domain/contracts/programs';
 import { programMinutes } from '@gym/domain/rules/sessionLength';
 import { isHomeEquipment } from '../../exercises/library';
-import { equipmentFor } from '../buildProgram';
+import { equipmentOf } from '../buildProgram';
 import { backToBack, isLiftingDay, place, type Rule } from './reading';
 
 const JUMP_FREE_WEEKS = 4;
@@ -19,13 +19,13 @@ export const memberRules = {
   *statedFigures({ program }) {
     if (program.minutes !== programMinutes(program.days))
       yield 'the minutes are not those of its days';
-    if (program.equipment.join() !== equipmentFor(program.days).join())
+    if (program.equipment.join() !== equipmentOf(program.days).join())
       yield 'the equipment is not that of its days';
   },
 
   *homeEquipmentOnly({ program }) {
     if (program.location !== 'home') return;
-    for (const item of equipmentFor(program.days)) {
+    for (const item of equipmentOf(program.days)) {
       if (!isHomeEquipment(item)) yield `it needs ${item} at home`;
     }
   },
