@@ -1,12 +1,12 @@
 import { placeKey, placesOf, type Place } from '@gym/domain/rules/programShape';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useSaveProgram } from '@/queries/authoring';
 import { savedDraft } from '@/services/savedDrafts';
 import { useUser } from '@/stores/account';
 import { toast, toastError } from '@/stores/toasts';
-import { goBack } from '@/utils/navigation';
 import { weekAndDay } from '@/utils/planWords';
 import { FinishedDraft, type FinishedProgram, type ProgramDraft } from '@/utils/programDraft';
 import { useSubmit } from './useSubmit';
@@ -52,7 +52,7 @@ export function useProgramEditor(programId: string, draft: ProgramDraft): Editor
       toast({
         message: published ? 'Published in the catalogue' : 'Saved, and not in the catalogue',
       });
-      goBack('/creator');
+      router.dismissTo('/creator');
     },
     (errors) => showWeek(firstFaultyDay(errors)?.week ?? week),
   );
@@ -75,7 +75,7 @@ export function useProgramEditor(programId: string, draft: ProgramDraft): Editor
       publishing.current = published;
       submit();
     },
-    discard: () => onPhone.clear().then(() => goBack('/creator'), toastError),
+    discard: () => onPhone.clear().then(() => router.dismissTo('/creator'), toastError),
     busy,
     problem: problem ?? firstFault(form.formState.errors),
   };
