@@ -1,5 +1,6 @@
 import {
   ALLOWED,
+  answerAsInAnOutage,
   askingChromium,
   buttonOn,
   CAMERA_DENIED,
@@ -146,7 +147,7 @@ test('a failed join offers a retry, and losing the connection says so', async ({
   const page = await openApp(await api.account({ linked: true }), '/live', ALLOWED);
   let reachable = false;
   await page.routeWebSocket(/socket\.io/, (socket) =>
-    reachable ? socket.connectToServer() : socket.close(),
+    reachable ? socket.connectToServer() : answerAsInAnOutage(socket),
   );
   await page.reload();
   const { devicesInUse } = await watchCall(page);

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
 import { chromiumOptions } from '../../scripts/support/chromium';
 import type { StandInApi } from './api';
 
@@ -36,6 +36,12 @@ export async function expectAdvancingFrames(video: Locator) {
     );
   await expect(video).toBeVisible({ timeout: 30_000 });
   await expect.poll(frames).toBeGreaterThan((await frames()) + 5);
+}
+
+/** Socket.IO's greeting, then the refusal that the server gives while its database is away. */
+export function answerAsInAnOutage(socket: WebSocketRoute) {
+  socket.send('0{"sid":"outage","upgrades":[],"pingInterval":25000,"pingTimeout":20000}');
+  socket.onMessage(() => socket.send('44/live,{"message":"unavailable"}'));
 }
 
 /** Call before joining. It notes the devices and sockets that the page opens from then on. */

@@ -11,6 +11,7 @@ import { openCamera, openMicrophone } from './devices';
 import type { LiveCall } from './LiveCall';
 import { Switchboard } from './Switchboard';
 
+const JOIN_TIMEOUT_MS = 15_000;
 /** As long as the server keeps a dropped member's seat. */
 const PATIENCE_MS = 30_000;
 
@@ -18,6 +19,7 @@ type CallSocket = Socket<ServerEvents, CallerEvents>;
 
 function attend({ state, over, fail }: Stay, socket: CallSocket, audio?: MediaStreamTrack): void {
   let board: Switchboard | undefined;
+  const awaitingEntry = countdown(JOIN_TIMEOUT_MS, () => fail('unreachable'));
   const awaitingServer = countdown(PATIENCE_MS, () => fail('unreachable'));
   const awaitingCoach = countdown(PATIENCE_MS, () => fail('no_route'));
   const reportCamera = (): void => void (board && socket.emit('camera', !!state.getState().camera));
@@ -29,6 +31,7 @@ function attend({ state, over, fail }: Stay, socket: CallSocket, audio?: MediaSt
   }
 
   socket.on('admitted', (admission) => {
+    awaitingEntry(false);
     awaitingServer(false);
     board = new Switchboard({
       ...admission,
@@ -60,9 +63,10 @@ function attend({ state, over, fail }: Stay, socket: CallSocket, audio?: MediaSt
   over.addEventListener('abort', () => {
     unsubscribe();
     hangUp();
+    awaitingEntry(false);
     awaitingServer(false);
   });
-  awaitingServer(true);
+  awaitingEntry(true);
 }
 
 /** The real version: WebRTC between the coach and each member, signalled through the backend. */

@@ -47,6 +47,7 @@ function join({ expoGo = false, clipUrl = null, granted = ['audio', 'video'] }) 
 async function admitted(socket) {
   await waitFor(() => expect(socket.listensTo('admitted')).toBe(true));
   await act(async () => socket.hear('admitted', { isCoach: false, iceServers: [] }));
+  act(() => socket.hear('peers', []));
 }
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
