@@ -2,7 +2,6 @@ import { onlineManager } from '@tanstack/react-query';
 import type { Socket } from 'socket.io-client';
 import { SERVER_URL } from '@/utils/serverAddress';
 
-const CONNECT_TIMEOUT_MS = 10_000;
 const RETRY_AFTER_MS = 5000;
 
 /**
@@ -18,7 +17,6 @@ export async function openSocket(
   const socket = io(SERVER_URL + namespace, {
     transports: ['websocket'],
     forceNew: true,
-    timeout: CONNECT_TIMEOUT_MS,
     autoConnect: false,
     auth: (send) => send(auth()),
   });
