@@ -1,12 +1,12 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, fonts } from './theme';
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+/** Laid over Paper's default theme: importing its dark one would bundle the whole library. */
+export const paperOverrides = {
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fonts.medium, letterSpacing: 0 } }),
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onAccent,
     background: colors.page,

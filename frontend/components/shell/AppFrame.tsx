@@ -2,13 +2,14 @@ import { ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { Overlays } from '@/components/ui/Overlays';
-import { navigationTheme, paperTheme } from '@/constants/libraryThemes';
+import { navigationTheme, paperOverrides } from '@/constants/libraryThemes';
 import { colors, size } from '@/constants/theme';
 
 /** The themes, the overlays, and a centred column on wide windows. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const paperTheme = useTheme<MD3Theme>(paperOverrides);
   return (
     <ThemeProvider value={navigationTheme}>
       <PaperThemeProvider theme={paperTheme}>
