@@ -2,12 +2,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-/** Weight that libraries pull in and this app never uses: icon fonts, and zod's translations. */
+/** Weight that libraries pull in and this app never uses: icon fonts, and zod's translations and compiler. */
 function isUnused(name, importer) {
   return (
     name.startsWith('@expo-google-fonts/material-symbols') ||
     (/vector-icons/.test(name) && importer.includes('react-native-paper')) ||
-    (/locales\/index/.test(name) && /[\\/]zod[\\/]/.test(importer))
+    (/locales\/index|\/compile\.js/.test(name) && /[\\/]zod[\\/]/.test(importer))
   );
 }
 

@@ -9,10 +9,8 @@ export default function SignedOutLayout(): ReactNode {
   const [client] = useState(createQueryClient);
   const { signIn, firstSignIn } = useAccount();
   const { path } = useDestination();
-  if (signIn)
-    return (
-      <Redirect href={firstSignIn ? '/welcome' : path} withAnchor={!firstSignIn && path !== '/'} />
-    );
+  const next = firstSignIn ? '/welcome' : path;
+  if (signIn) return <Redirect href={next} withAnchor={next !== '/'} />;
   return (
     <QueryClientProvider client={client}>
       <Stack screenOptions={{ headerShown: false }} />
