@@ -23,6 +23,22 @@ const zones = [
   { target: './frontend', from: ['./backend', './content'] },
 ];
 
+/** Node and browsers have these, so no test here would notice that a phone does not. */
+const NOT_IN_HERMES = [
+  ...'toSorted groupBy isSubsetOf isSupersetOf isDisjointFrom symmetricDifference fromAsync'
+    .split(' ')
+    .map((property) => ({ property })),
+  ...'DisplayNames DurationFormat ListFormat Locale PluralRules RelativeTimeFormat Segmenter'
+    .split(' ')
+    .map((property) => ({ object: 'Intl', property })),
+  // Luxon builds the first two on Intl.RelativeTimeFormat, and the third on Intl.ListFormat.
+  ...'toRelative toRelativeCalendar toHuman formatToParts'
+    .split(' ')
+    .map((property) => ({ property })),
+  { object: 'AbortSignal', property: 'any' },
+  { object: 'AbortSignal', property: 'timeout' },
+].map((feature) => ({ ...feature, message: 'A phone may not have it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'release', 'test-results']),
   expo,
@@ -67,6 +83,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['frontend/**', 'domain/**'].map((folder) => `${folder}/*.{ts,tsx}`),
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['frontend/app/**', 'frontend/components/**'],

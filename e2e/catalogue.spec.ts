@@ -29,7 +29,7 @@ test('acceptance check 3: filtering by beginner + lose weight lists only matchin
   await expect(chip(page, 'Beginner')).toBeInViewport();
 });
 
-test('filters and search give the same results offline, after a restart', async ({
+test('Search: loose spellings and filters give the same results offline, after a restart', async ({
   api,
   openApp,
   goOffline,

@@ -3,7 +3,7 @@ import { addDays } from '@gym/domain/rules/calendar';
 import { aLifter, button, openInParis, queue, shown, squats, weightOf } from './support/history';
 import { expect, expectAccessible, test } from './support/test';
 
-test('local dates: a session finished on Monday at 00:30 in Paris is shown on Monday, in its week', async ({
+test('Local dates: a session finished on Monday at 00:30 in Paris is shown on Monday, in its week', async ({
   api,
   openApp,
 }) => {
@@ -22,7 +22,7 @@ test('local dates: a session finished on Monday at 00:30 in Paris is shown on Mo
   await expectAccessible(page);
 });
 
-test('dialogs: deleting a log asks first, then takes it out of the list and the progress', async ({
+test('Dialogs: deleting a log asks first, then takes it out of the list and the progress', async ({
   api,
   openApp,
 }) => {
@@ -43,7 +43,7 @@ test('dialogs: deleting a log asks first, then takes it out of the list and the 
   expect(await sam.get('/enrolments')).toMatchObject({ items: [{ progress: 0 }] });
 });
 
-test('units: 135 lb, saved and reopened, is 135 lb', async ({ api, openApp }) => {
+test('Units: 135 lb, saved and reopened, is 135 lb', async ({ api, openApp }) => {
   const sam = await aLifter(api);
   await sam.patch('/me', { weightUnit: 'lb' });
   sam.user.weightUnit = 'lb';
@@ -59,7 +59,7 @@ test('units: 135 lb, saved and reopened, is 135 lb', async ({ api, openApp }) =>
   expect((await sam.stored(id)).entries.map(({ weightKg }) => weightKg)).toEqual([61.235, 62.5]);
 });
 
-test('recycled rows: typing in the last of 40 sets changes only that set', async ({
+test('Recycled rows: typing in the last of 40 sets changes only that set', async ({
   api,
   openApp,
 }) => {

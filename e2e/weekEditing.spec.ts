@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 import { button, dayOf, slotsOf, test } from './support/follower';
 import { expect, expectAccessible } from './support/test';
 
@@ -67,6 +67,30 @@ test('undo brings a deleted slot back with its place, time and tick', async ({ f
       { day: 1, time: '07:00', done: true },
       { day: 2, position: 1 },
     ]);
+});
+
+test('undo during a delete that then fails leaves one slot', async ({
+  follower,
+  expectFailedRequests,
+}) => {
+  expectFailedRequests(503);
+  const sam = await follower();
+  await sam.plan(await sam.follow(), 0, '2027-01-06');
+  const page = await sam.open('/week', { serviceWorkers: 'block' });
+  const slots = slotsOf(page, 'Wednesday');
+  const held: Route[] = [];
+  await page.route('**/api/plan-slots/*', (route) => held.push(route), { times: 1 });
+
+  await openMenu(slots);
+  await button(page, 'Delete from my week').click();
+  await button(page, 'Undo').click();
+  await expect.poll(() => held).toHaveLength(1);
+  const refreshed = page.waitForResponse(/plan-slots\?weekStart=2027-01-04/);
+  await held[0].fulfill({ status: 503 });
+  await refreshed;
+
+  await expect(slots).toHaveCount(1);
+  expect(await sam.places()).toEqual([[0, 2, 0]]);
 });
 
 test('a refused move rolls back with a message and leaves a later move standing', async ({

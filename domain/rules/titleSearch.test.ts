@@ -23,7 +23,7 @@ test.each([
   ['upper lower', 'Classic Upper/Lower'],
   ['сила', 'Сила и форма'],
   ['(', 'Push-Up Starter'],
-])('%j finds %j', (typed, title) => {
+])('Search: %j finds %j', (typed, title) => {
   expect(finds(typed, title)).toBe(true);
 });
 

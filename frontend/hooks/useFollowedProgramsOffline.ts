@@ -5,7 +5,7 @@ import { enrolmentsQuery } from '@/queries/enrolments';
 import { exerciseLibraryQuery } from '@/queries/exercises';
 import { exerciseRecordsQuery } from '@/queries/history';
 import { weekSlotsQuery } from '@/queries/planSlots';
-import { programDaysQuery, programQuery, useCatalogue } from '@/queries/programs';
+import { catalogueQuery, programDaysQuery, programQuery } from '@/queries/programs';
 import { programStillsQuery } from '@/queries/programStills';
 import { useToday } from './useNow';
 
@@ -29,11 +29,11 @@ export function useFollowedProgramsOffline(): void {
     ...programIds.flatMap((id) => [programDaysQuery(id), programQuery(id), programStillsQuery(id)]),
     exerciseRecordsQuery,
     exerciseLibraryQuery,
+    catalogueQuery,
   ];
   useQueries({
     queries: reads.map((read) => ({ ...read, enabled: isFetchedAfterMount })),
     // Nothing here is shown, so nothing need render again.
     combine: () => null,
   });
-  useCatalogue();
 }

@@ -27,7 +27,7 @@ export function refuseFullDay(): void {
 export function useSlotActions(): SlotActions {
   const editSlot = useEditSlot();
   function attempt(edit: SlotEdit): boolean {
-    editSlot(edit);
+    void editSlot(edit);
     return onlineManager.isOnline();
   }
 
@@ -53,8 +53,12 @@ export function useSlotActions(): SlotActions {
     },
     change: (slot, change) => attempt({ kind: 'change', slot, change }),
     remove(slot) {
-      const undo = (): void => editSlot({ kind: 'add', slot: draftOf(slot) });
-      if (!attempt({ kind: 'delete', slot })) return false;
+      const deleted = editSlot({ kind: 'delete', slot });
+      if (!onlineManager.isOnline()) return false;
+      // A delete that fails brings the slot back by itself.
+      async function undo(): Promise<void> {
+        if (await deleted) await editSlot({ kind: 'add', slot: draftOf(slot) });
+      }
       toast({ message: `Deleted ${slot.dayTitle}`, action: { label: 'Undo', onPress: undo } });
       return true;
     },

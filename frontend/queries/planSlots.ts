@@ -98,10 +98,10 @@ async function send(edit: SlotEdit): Promise<SlotEdit> {
   return edit;
 }
 
-/** Makes an edit that shows at once, and rolls back with a message if it fails. */
-export function useEditSlot(): (edit: SlotEdit) => void {
+/** Makes an edit that shows at once. If it fails, it rolls back with a message and answers false. */
+export function useEditSlot(): (edit: SlotEdit) => Promise<boolean> {
   const client = useQueryClient();
-  return useMutation({
+  const { mutateAsync } = useMutation({
     mutationKey: SLOTS_KEY,
     scope: PLAN_SCOPE,
     mutationFn: send,
@@ -120,5 +120,10 @@ export function useEditSlot(): (edit: SlotEdit) => void {
       const isLast = client.isMutating({ mutationKey: SLOTS_KEY }) === 1;
       if (isLast) refreshPlan(client);
     },
-  }).mutate;
+  });
+  return (edit) =>
+    mutateAsync(edit).then(
+      () => true,
+      () => false,
+    );
 }

@@ -15,18 +15,19 @@ type KeptCatalogue = Required<Catalogue>;
 
 const programsOf = ({ programs }: KeptCatalogue): ProgramSummary[] => programs;
 
+export const catalogueQuery: UseQueryOptions<KeptCatalogue> = {
+  queryKey: CATALOGUE_KEY,
+  async queryFn({ client, signal }) {
+    const kept = client.getQueryData<KeptCatalogue>(CATALOGUE_KEY);
+    const answer = await call('GET /catalogue', { query: { have: kept?.version }, signal });
+    return { version: answer.version, programs: answer.programs ?? kept?.programs ?? [] };
+  },
+  meta,
+};
+
 /** Every published program in brief. Filter it with `searchPrograms`. */
 export function useCatalogue(): UseQueryResult<ProgramSummary[]> {
-  return useQuery({
-    queryKey: CATALOGUE_KEY,
-    async queryFn({ client, signal }): Promise<KeptCatalogue> {
-      const kept = client.getQueryData<KeptCatalogue>(CATALOGUE_KEY);
-      const answer = await call('GET /catalogue', { query: { have: kept?.version }, signal });
-      return { version: answer.version, programs: answer.programs ?? kept?.programs ?? [] };
-    },
-    select: programsOf,
-    meta,
-  });
+  return useQuery({ ...catalogueQuery, select: programsOf });
 }
 
 export function programQuery(id: string): UseQueryOptions<Program> {

@@ -58,7 +58,7 @@ export function Summary({ log }: { log: SessionLog }): ReactNode {
     <Screen
       footer={
         <>
-          {finishedId && (
+          {!!finishedId && (
             <Button
               label="See what to follow next"
               onPress={() => router.replace(`/following/${finishedId}`)}

@@ -81,7 +81,7 @@ export function Memberships(): ReactNode {
               title={membershipNo}
               detail={`${displayName ?? 'Not linked'}\nBorn ${formatDate(dob, 'date')}`}
               action={
-                userId && (
+                !!userId && (
                   <Button
                     compact
                     kind="secondary"
