@@ -56,14 +56,14 @@ export function FilterSheet({
   const change = (filter: ProgramFilters): void => changeFilters(shelf, filter);
 
   const footer = (
-    <Stack row>
+    <Stack row wrap>
       <Button kind="secondary" label="Clear all" onPress={() => resetFilters(shelf)} />
       <Button
         label={
           count === undefined ? 'Done' : count ? `Show ${counted(count, 'program')}` : 'No match'
         }
         onPress={onClose}
-        style={{ flex: 1 }}
+        style={{ flexGrow: 1, flexBasis: 160 }}
       />
     </Stack>
   );

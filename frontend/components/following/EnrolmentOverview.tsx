@@ -36,7 +36,7 @@ export function EnrolmentOverview({ enrolment }: { enrolment: Enrolment }): Reac
       <CoverCard coverUrl={program.coverUrl}>
         <Badge {...STATUS_LOOKS[status]} />
         <Stack gap={0} style={styles.clearOfFigure}>
-          <Text variant="headline" role="heading" aria-level={2}>
+          <Text variant="headline" maxFontSizeMultiplier={1.3} role="heading" aria-level={2}>
             {program.title}
           </Text>
           <Text variant="caption" tone="soft">{`Started ${formatDate(startedAt, 'date')}`}</Text>

@@ -27,7 +27,7 @@ export function QuickActions(): ReactNode {
           style={[surfaces.row, styles.action]}
         >
           <IconTile icon={icon} accent={accent} />
-          <Text variant="label" centred>
+          <Text variant="label" centred maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Tappable>

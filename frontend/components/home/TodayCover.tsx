@@ -25,7 +25,7 @@ export function TodayCover({ coverUrl, badge, accent, title, lines, action }: Pr
     <CoverCard coverUrl={coverUrl} style={styles.card}>
       <Badge label={badge} accent={accent} />
       <Stack gap="xs" style={!!coverUrl && styles.clearOfFigure}>
-        <Text variant="headline" role="heading" aria-level={2}>
+        <Text variant="headline" maxFontSizeMultiplier={1.3} role="heading" aria-level={2}>
           {title}
         </Text>
         <Stack gap={0}>

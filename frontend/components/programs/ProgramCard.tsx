@@ -37,7 +37,7 @@ export const ProgramCard = memo(function ProgramCard({
     >
       <ProgramBadges program={program} brief />
       <View style={styles.name}>
-        <Text variant="section" style={styles.title}>
+        <Text variant="section" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" tone="soft">

@@ -26,10 +26,10 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
           style={index > 0 && { borderLeftWidth: 1, borderColor: colors.hairline }}
         >
           {icon && <IconTile icon={icon} accent={accent} />}
-          <Text variant="section" centred>
+          <Text variant="section" centred maxFontSizeMultiplier={1.3}>
             {value ?? '–'}
           </Text>
-          <Text variant="badge" tone="secondary" centred>
+          <Text variant="badge" tone="secondary" centred maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Stack>

@@ -25,7 +25,13 @@ export function SubTabs<Value>({ tabs, value, onChange }: Props<Value>): ReactNo
             onPress={() => onChange(tab.value)}
             style={[styles.tab, open && styles.open]}
           >
-            <Text variant="row" centred tone={open ? 'primary' : 'secondary'} style={styles.label}>
+            <Text
+              variant="row"
+              centred
+              maxFontSizeMultiplier={1.2}
+              tone={open ? 'primary' : 'secondary'}
+              style={styles.label}
+            >
               {tab.label}
             </Text>
           </Tappable>

@@ -8,6 +8,9 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+/** Headings stop growing here, as a phone's own do, so that a word still fits its line. */
+const LARGEST_POINTS = 36;
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -17,7 +20,7 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, LARGEST_POINTS / typography[variant].fontSize)}
       {...props}
       style={[
         typography[variant],
