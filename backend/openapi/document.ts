@@ -33,7 +33,8 @@ function schemaOf(contract: z.ZodType, io: 'input' | 'output'): z.core.JSONSchem
       if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
       if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
       // Answers may gain fields.
-      if (io === 'output' && !jsonSchema.additionalProperties) delete jsonSchema.additionalProperties;
+      if (io === 'output' && !jsonSchema.additionalProperties)
+        delete jsonSchema.additionalProperties;
     },
   });
   return schema;

@@ -46,7 +46,8 @@ function* walk(declared, example, path: Path): Generator<{ path: Path; values: u
   if (schema.type === 'array') return yield* walk(schema.items, example?.[0], [...path, 0]);
   // An import's records are checked after the contract, so only the example names their fields.
   const fields = schema.properties ?? (typeof example === 'object' ? example : {});
-  for (const name in fields) yield* walk(schema.properties?.[name], example?.[name], [...path, name]);
+  for (const name in fields)
+    yield* walk(schema.properties?.[name], example?.[name], [...path, name]);
 }
 
 /** Every place in a contract, from the whole down to each field, with the values to try there. */

@@ -62,7 +62,9 @@ export async function aScene(api: ReturnType<typeof testApi>) {
     log: () => created(owner.post('/session-logs', aLog(owner.dayIds[0]))),
     news: () => created(desk.post('/news', { title: 'New rowers', body: 'Come and try them.' })),
     membership: () =>
-      created(desk.post('/memberships', { membershipNo: randomUUID().slice(-12), dob: '1985-04-09' })),
+      created(
+        desk.post('/memberships', { membershipNo: randomUUID().slice(-12), dob: '1985-04-09' }),
+      ),
     draft: () => created(coach.post('/programs', aDraft())),
     live: (startAt?: string) => created(coach.post('/live-sessions', livePlan(startAt))),
     cover: () => created(coach.post('/uploads/covers').attach('file', PNG, 'cover.png')),

@@ -22,7 +22,11 @@ const aDebit = ({ desk }: Scene) => ({
   amountCents: 2999,
   status: 'paid',
 });
-const aVisit = ({ desk }: Scene) => ({ id: randomUUID(), membershipNo: desk.user.membershipNo, at: NOW });
+const aVisit = ({ desk }: Scene) => ({
+  id: randomUUID(),
+  membershipNo: desk.user.membershipNo,
+  at: NOW,
+});
 const aMembership = () => ({ membershipNo: randomUUID().slice(-12), dob: '1985-04-09' });
 
 /** What each route needs in order to succeed. A route that is not here needs nothing. */
@@ -60,7 +64,10 @@ const MAKERS: Record<string, Maker> = {
 
   'POST /enrolments': ({ owner }) => ({ body: { programId: owner.program.id } }),
   'POST /enrolments/:id/leave': on((scene) => scene.enrolment()),
-  'POST /enrolments/:id/plan': on((scene) => scene.enrolment(), { startDate: NEXT_WEEK, weekdays: [0, 3] }),
+  'POST /enrolments/:id/plan': on((scene) => scene.enrolment(), {
+    startDate: NEXT_WEEK,
+    weekdays: [0, 3],
+  }),
   'POST /enrolments/:id/move-on': on((scene) => scene.enrolment()),
   'POST /plan-slots': ({ freeSlot }) => ({ body: freeSlot() }),
   'PATCH /plan-slots/:id': on((scene) => scene.slot(), { weekday: 4 }),
