@@ -75,7 +75,8 @@ test.each([...writes, ...reads])('$key gives no 500 and keeps to its contract', 
     const answer = send(api.url, route.key, caller, withValue(call, path, value));
     const fault = await faultIn(answer);
     if (fault) faults.push(`${path.join('.')} = ${JSON.stringify(value)?.slice(0, 50)}: ${fault}`);
-    if (route.method === 'GET' || (!fault && (await answer).status === 400)) continue;
+    const isRepeatable = route.method === 'GET' || route.method === 'PATCH';
+    if (isRepeatable || (!fault && (await answer).status === 400)) continue;
     await RateLimit.deleteMany();
     ({ caller, call } = await prepare(route));
   }

@@ -129,8 +129,10 @@ test.each(routes)('$key answers each caller as the table says', async (route) =>
     await rightfulCaller(route, scene),
   ];
   const statuses = [];
+  // Everyone tries the same record, while a body such as a mailed code is good only once.
+  const onRecord = route.path.includes(':') && (await validCall(key, scene, {}));
   for (const caller of callers) {
-    const call = await validCall(key, scene, caller);
+    const call = onRecord || (await validCall(key, scene, caller));
     statuses.push((await send(api.url, key, caller, call)).status);
   }
   expect(statuses).toEqual(EXPECTED[key]);

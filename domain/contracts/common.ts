@@ -7,8 +7,18 @@ export const Id = z.string().regex(/^[\w-]{1,100}$/, 'This is not an id');
 /** `YYYY-MM-DD`, with no zone. */
 export const CalendarDate = z.iso.date('Use a real date, written YYYY-MM-DD');
 
+/** An offset can carry a moment out of the four-digit years, where no answer could write it. */
+function isWritableInUtc(moment: string): boolean {
+  const year = new Date(moment).getUTCFullYear();
+  return year >= 0 && year <= 9999;
+}
+
+export function instant(error: string): z.ZodISODateTime {
+  return z.iso.datetime({ offset: true, error, abort: true }).refine(isWritableInUtc, error);
+}
+
 /** An ISO 8601 moment. Answers are always in UTC. */
-export const Instant = z.iso.datetime({ offset: true, error: 'Use an ISO 8601 date and time' });
+export const Instant = instant('Use an ISO 8601 date and time');
 
 export const ClockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 18:30');
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_DEBIT_CENTS } from '../rules/money';
 import { MembershipNo } from './account';
 import { Currency, Debit, DebitStatus, Visit } from './club';
-import { CalendarDate, Id, pageOf, Paging, text, wholeNumber } from './common';
+import { CalendarDate, Id, instant, pageOf, Paging, text, wholeNumber } from './common';
 import type { Api } from './endpoint';
 
 export const MAX_IMPORT_RECORDS = 1000;
@@ -38,7 +38,7 @@ const membershipNo = z.preprocess(asText, MembershipNo);
 const SentDate = z.preprocess(asIso, CalendarDate);
 const SentInstant = z.preprocess(
   asIso,
-  z.iso.datetime({ offset: true, error: 'Use a time with its zone, such as 2027-01-06T18:30:00Z' }),
+  instant('Use a time with its zone, such as 2027-01-06T18:30:00Z'),
 );
 const SentCents = z.preprocess(
   respelt((sent) => (/^\d+$/.test(sent) ? Number(sent) : sent)),

@@ -36,7 +36,7 @@ export async function aScene(api: ReturnType<typeof testApi>) {
 
   // Nothing planned here overlaps, so no call is refused for an earlier one's sake.
   let [hours, weeks] = [0, 0];
-  const freeHour = () => new Date(now().getTime() + ++hours * 3_600_000).toISOString();
+  const freeHour = () => new Date(now().getTime() + (hours += 3) * 3_600_000).toISOString();
   const freeSlot = () => ({
     weekStart: addDays(NEXT_WEEK, 7 * ++weeks),
     weekday: 2,
