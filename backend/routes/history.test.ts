@@ -1,6 +1,8 @@
 import { exercises } from '@gym/content/exercises/library';
 import { addDays } from '@gym/domain/rules/calendar';
 import { foldLogs } from '@gym/domain/rules/records';
+import fc from 'fast-check';
+import { ProgramDay } from '../models/ProgramDay';
 import { testApi } from '../testing/testApi';
 import { aFollower, NOW, squats } from '../testing/training';
 
@@ -29,6 +31,39 @@ test('records equal a fresh count of the logs after late arrivals, edits and del
 
   await sam.delete(`/session-logs/${mistyped.id}`).expect(204);
   expect(await expectTrue()).toMatchObject([{ bests: { weight: [{ value: 45 }] } }]);
+});
+
+test('records stay true as a long history with ties and easy days is corrected and deleted', async () => {
+  const sam = await aFollower(api);
+  const aChange = fc.record({
+    doneAt: fc.integer({ min: 1, max: 5 }).map(daysAgo),
+    entries: fc.array(
+      fc.constantFrom(
+        ...[40, 50, 60].flatMap((weightKg) => [
+          ...squats(5, weightKg),
+          ...squats(12, weightKg),
+          { exercise: 'Dip', reps: 8, weightKg, assisted: true },
+          { exercise: 'Plank', durationSec: weightKg },
+        ]),
+      ),
+      { minLength: 1, maxLength: 4 },
+    ),
+  });
+  const changes = fc.sample(aChange, 32);
+  await ProgramDay.updateOne({ _id: sam.dayIds[1] }, { easy: true });
+  const ids: string[] = [];
+  for (const change of changes.splice(16)) ids.push((await sam.log(ids.length % 2, change)).id);
+  const expectTrue = async () =>
+    expect(await recordsOf(sam)).toEqual(foldLogs([], (await sam.get('/session-logs')).body.items));
+
+  for (const [index, id] of ids.entries()) {
+    await sam.patch(`/session-logs/${id}`, changes[index]).expect(200);
+    await expectTrue();
+  }
+  for (const id of ids) {
+    await sam.delete(`/session-logs/${id}`).expect(204);
+    await expectTrue();
+  }
 });
 
 test("the library's assisted machines count as assisted even when the sender does not say so", async () => {

@@ -80,10 +80,15 @@ const MEASURES: Record<RecordKind, (set: PerformedSet, assisted: boolean) => num
   duration: ({ durationSec }) => durationSec,
 };
 
-/** Positive when `a` is the better value. Differences under a gram are rounding, not progress. */
-function lead(kind: RecordKind, assisted: boolean, a: Mark, b: Mark): number {
-  const thousandths = Math.round(a.value * 1000) - Math.round(b.value * 1000);
+/** Higher is better. Differences under a gram are rounding, not progress. */
+export function scoreOf(kind: RecordKind, assisted: boolean, { value }: Mark): number {
+  const thousandths = Math.round(value * 1000);
   return kind === 'weight' && assisted ? -thousandths : thousandths;
+}
+
+/** Positive when `a` is the better value. */
+function lead(kind: RecordKind, assisted: boolean, a: Mark, b: Mark): number {
+  return scoreOf(kind, assisted, a) - scoreOf(kind, assisted, b);
 }
 
 function oldestFirst(a: Pick<Mark, 'logId' | 'doneAt'>, b: typeof a): number {
