@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isFinished } from '@gym/domain/rules/progress';
+import AsyncLock from 'async-lock';
 import type { ClientSession } from 'mongoose';
 import { ProgramDay } from '../models/ProgramDay';
 import { found, notFound } from '../utils/apiError';
@@ -7,6 +8,17 @@ import { findProgram, refreshProgram } from './catalogue';
 import { enrolmentsIn, type Following, ownEnrolment, saveEnrolment } from './enrolmentStore';
 import { clearFutureSlots } from './programPlans';
 import { inMemberTransaction } from './transactions';
+
+/** Each new follower writes the program's row. Queueing for it is quicker than conflicting. */
+const programQueues = new AsyncLock({ maxPending: Infinity });
+
+function inFollowersTurn<Result>(
+  userId: string,
+  programId: string,
+  work: (session: ClientSession) => Promise<Result>,
+): Promise<Result> {
+  return programQueues.acquire(programId, () => inMemberTransaction(userId, work));
+}
 
 async function dayIdsOf(programId: string, session: ClientSession): Promise<string[]> {
   const days = await ProgramDay.find({ programId }, '_id')
@@ -23,7 +35,7 @@ export async function follow(
   { now, today }: { now: Date; today: string },
 ): Promise<{ enrolment: Following; isNew: boolean }> {
   const program = found(await findProgram(programId), 'Program');
-  const followed = await inMemberTransaction(userId, async (session) => {
+  const followed = await inFollowersTurn(userId, programId, async (session) => {
     const runs = await enrolmentsIn(userId, programId, session);
     const [newest] = runs;
     if (!newest && !program.published && program.creatorId !== userId) throw notFound('Program');
