@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { connectDatabase, disconnectDatabase } from './config/database';
 import { applySettings, type Settings } from './config/settings';
+import { sweepAbandonedTransactions } from './services/abandonedTransactions';
 import { startCatalogue } from './services/catalogueStartUp';
 import { seedDemoClub } from './services/demoClub';
 import { seedDemoClubLife } from './services/demoClubLife';
@@ -54,6 +55,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   try {
     onStop(disconnectDatabase);
     await connectDatabase(settings.mongoUri);
+    sweepAbandonedTransactions();
     const demoSteps = settings.mode === 'production' ? [] : DEMO_STEPS;
     await prepareDatabase([watchSignIns, startCatalogue, ...demoSteps]);
     return { url: await listen(settings), stop };

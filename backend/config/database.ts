@@ -2,10 +2,14 @@ import os from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type mongo } from 'mongoose';
 
+/** How the API's connections show among MongoDB's clients. */
+export const APP_NAME = 'gym-club-api';
+
 const PING_TIMEOUT_MS = 2000;
 
 export async function connectDatabase(uri: string): Promise<void> {
   await mongoose.connect(uri, {
+    appName: APP_NAME,
     // An acknowledged write must outlive its primary.
     writeConcern: { w: 'majority' },
     serverSelectionTimeoutMS: 10_000,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import os from 'node:os';
 import { mongo } from 'mongoose';
 
-async function withDatabase<Result>(uri: string, act: (db: mongo.Db) => Promise<Result>) {
+export async function withDatabase<Result>(uri: string, act: (db: mongo.Db) => Promise<Result>) {
   const client = new mongo.MongoClient(uri, { runtimeAdapters: { os } });
   return act(client.db()).finally(() => client.close());
 }
