@@ -1,5 +1,5 @@
 import { CallEntry, LIVE_NAMESPACE, Signal } from '@gym/domain/contracts/liveCalls';
-import { createAdapter } from '@socket.io/mongo-adapter';
+import { createAdapter, MongoAdapter } from '@socket.io/mongo-adapter';
 import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Server } from 'socket.io';
@@ -101,6 +101,8 @@ export async function serveCalls(io: Server): Promise<void> {
   const upkeep = setInterval(keepUp, REVIEW_EVERY_MS);
   onStop(() => {
     clearInterval(upkeep);
+    // The adapter stops its heartbeat only after its stream has closed, which may never happen.
+    MongoAdapter.prototype.close.call(calls.adapter);
     // Not awaited: with the database away, closing would wait for it.
     Promise.resolve(calls.adapter.close()).catch(report);
   });
