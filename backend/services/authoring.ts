@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { exercises as library } from '@gym/content/exercises/library';
+import { findExercise } from '@gym/content/exercises/library';
 import type { User } from '@gym/domain/contracts/account';
 import type {
   AuthoredDay,
@@ -17,8 +17,6 @@ import { ProgramDay, type ProgramDayRow } from '../models/ProgramDay';
 import { badField, conflict, found } from '../utils/apiError';
 import { refreshProgram } from './catalogue';
 import { inMemberTransaction } from './transactions';
-
-const exerciseById = new Map(library.map((exercise) => [exercise.id, exercise]));
 
 export async function ownProgram(
   creatorId: string,
@@ -42,7 +40,7 @@ export async function hasBeenFollowed(
 /** A library exercise shows the library's clip unless its creator has given one. */
 function withDemonstration(line: DayExercise): DayExercise {
   if (!line.exerciseId) return line;
-  const known = exerciseById.get(line.exerciseId);
+  const known = findExercise(line.exerciseId);
   if (!known) throw badField('exerciseId', `The library has no exercise "${line.exerciseId}"`);
   return { ...line, videoUrl: line.videoUrl ?? known.videoUrl };
 }
@@ -52,7 +50,7 @@ function figuresOf(
   days: DayContent[],
 ): Pick<ProgramRow, 'weeks' | 'daysPerWeek' | 'suggestedWeekdays' | 'minutes' | 'equipment'> {
   const daysPerWeek = days.length / weeks;
-  const equipment = equipmentFor(days, (id) => exerciseById.get(id));
+  const equipment = equipmentFor(days, findExercise);
   return {
     weeks,
     daysPerWeek,

@@ -1,12 +1,12 @@
 import { CallEntry, LIVE_NAMESPACE, Signal } from '@gym/domain/contracts/liveCalls';
 import { createAdapter, MongoAdapter } from '@socket.io/mongo-adapter';
-import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Server } from 'socket.io';
 import { z } from 'zod';
 import { database } from '../config/database';
 import { CallSignal, LiveSession } from '../models/LiveSession';
 import { log } from '../utils/log';
+import { Queues } from '../utils/Queues';
 import { onStop } from '../utils/shutdown';
 import { addressOf, admit, dismiss, review, type Caller } from './callAdmission';
 import { freeSeat, holdSeat, noteCamera, renewSeats } from './callSeats';
@@ -20,7 +20,7 @@ const DELIBERATE_EXITS = ['client namespace disconnect', 'server namespace disco
 
 /** This process's connections, by channel. */
 const callersOn = new Map<string, Set<Caller>>();
-const turns = new AsyncLock({ maxPending: Infinity });
+const turns = new Queues();
 // Each message is a database write. Reaching six members takes a coach about a hundred.
 const messages = new RateLimiterMemory({ points: 600, duration: 60 });
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewClass } from '@gym/domain/contracts/classes';
 import { endOf, hasStarted } from '@gym/domain/rules/bookings';
-import AsyncLock from 'async-lock';
 import { DateTime } from 'luxon';
 import type { ClientSession } from 'mongoose';
 import { Booking } from '../models/Booking';
@@ -9,10 +8,11 @@ import { Club } from '../models/Club';
 import { GroupClass, type GroupClassRow } from '../models/GroupClass';
 import { badField, conflict, found } from '../utils/apiError';
 import { isDuplicateKey } from '../utils/databaseErrors';
+import { Queues } from '../utils/Queues';
 import { sendPush } from './pushes';
 import { inTransaction } from './transactions';
 
-const classQueues = new AsyncLock({ maxPending: Infinity });
+const classQueues = new Queues();
 
 /** Writes to one class take turns in this process, which is much quicker than conflicting. */
 export function inClassQueue<Result>(

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { isFinished } from '@gym/domain/rules/progress';
-import AsyncLock from 'async-lock';
 import type { ClientSession } from 'mongoose';
 import { ProgramDay } from '../models/ProgramDay';
 import { found, notFound } from '../utils/apiError';
+import { Queues } from '../utils/Queues';
 import { findProgram, refreshProgram } from './catalogue';
 import { enrolmentsIn, type Following, ownEnrolment, saveEnrolment } from './enrolmentStore';
 import { clearFutureSlots } from './programPlans';
 import { inMemberTransaction } from './transactions';
 
 /** Each new follower writes the program's row. Queueing for it is quicker than conflicting. */
-const programQueues = new AsyncLock({ maxPending: Infinity });
+const programQueues = new Queues();
 
 function inFollowersTurn<Result>(
   userId: string,

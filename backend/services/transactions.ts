@@ -1,7 +1,7 @@
-import AsyncLock from 'async-lock';
 import mongoose, { type ClientSession } from 'mongoose';
 import { User, type UserRow } from '../models/User';
 import { notSignedIn, unavailable } from '../utils/apiError';
+import { Queues } from '../utils/Queues';
 
 /** The driver would retry for two minutes; the app gives up after 15 seconds. */
 const RETRY_FOR_MS = 10_000;
@@ -32,7 +32,7 @@ export async function lockMember(userId: string, session: ClientSession): Promis
   return member;
 }
 
-const memberQueues = new AsyncLock({ maxPending: Infinity });
+const memberQueues = new Queues();
 
 /**
  * A transaction that starts with `lockMember`. Those of one member also queue in this process,

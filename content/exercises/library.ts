@@ -107,3 +107,8 @@ export const exercises: Exercise[] = Object.entries(definitions).map(([id, defin
 export const exerciseById = Object.fromEntries(
   exercises.map((exercise) => [exercise.id, exercise]),
 ) as Record<ExerciseId, Exercise>;
+
+/** For an id from outside, which may be anything, such as "constructor". */
+export function findExercise(id: string): Exercise | undefined {
+  return Object.hasOwn(exerciseById, id) ? exerciseById[id as ExerciseId] : undefined;
+}
