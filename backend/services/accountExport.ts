@@ -14,23 +14,35 @@ import { Referral } from '../models/Referral';
 import { toResource } from '../models/resources';
 import { SessionLog, toLog } from '../models/SessionLog';
 import { Visit } from '../models/Visit';
-import { bookingView } from './classViews';
+import { bookingViews } from './classViews';
 
 const ROWS_A_READ = 100;
 
+async function* batchesOf<Stored extends Row>(
+  model: Model<Stored>,
+  filter: QueryFilter<Stored>,
+): AsyncGenerator<Stored[]> {
+  const batch: Stored[] = [];
+  for await (const row of model.find(filter).lean().cursor({ batchSize: ROWS_A_READ })) {
+    if (batch.push(row as Stored) === ROWS_A_READ) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** The inside of a JSON array. */
 async function* listOf<Stored extends Row>(
   model: Model<Stored>,
   filter: QueryFilter<Stored>,
-  show: (row: Stored) => unknown = toResource,
+  show: (rows: Stored[]) => unknown[] | Promise<unknown[]> = (rows) => rows.map(toResource),
 ): AsyncGenerator<string> {
   let separator = '';
-  for await (const row of model.find(filter).lean().cursor({ batchSize: ROWS_A_READ })) {
-    yield separator + JSON.stringify(await show(row as Stored));
+  for await (const rows of batchesOf(model, filter)) {
+    yield separator + JSON.stringify(await show(rows)).slice(1, -1);
     separator = ',';
   }
 }
 
-/** One JSON document, written a row at a time so that a long history never sits in memory. */
+/** One JSON document, written a batch at a time so that a long history never sits in memory. */
 export async function* accountExport(account: Account, now: Date): AsyncGenerator<string> {
   const userId = account.id;
   const membershipNo = account.membershipNo ?? '';
@@ -39,17 +51,19 @@ export async function* accountExport(account: Account, now: Date): AsyncGenerato
     memberships: listOf(Membership, { membershipNo }),
     visits: listOf(Visit, { membershipNo }),
     debits: listOf(Debit, { membershipNo }),
-    bookings: listOf(Booking, { userId }, bookingView),
+    bookings: listOf(Booking, { userId }, (rows) => bookingViews(userId, rows.map(toResource))),
     referrals: listOf(Referral, {
       $or: [{ referrerId: userId }, { inviteeUserId: { $eq: userId, $gt: '' } }],
     }),
     enrolments: listOf(Enrolment, { userId }),
     planSlots: listOf(PlanSlot, { userId }),
-    sessionLogs: listOf(SessionLog, { userId }, toLog),
-    exerciseRecords: listOf(ExerciseRecord, { userId }, ({ record }) => record),
-    programs: listOf(Program, { creatorId: userId }, toProgram),
+    sessionLogs: listOf(SessionLog, { userId }, (rows) => rows.map(toLog)),
+    exerciseRecords: listOf(ExerciseRecord, { userId }, (rows) => rows.map(({ record }) => record)),
+    programs: listOf(Program, { creatorId: userId }, (rows) => rows.map(toProgram)),
     programDays: listOf(ProgramDay, { programId: { $in: programIds } }),
-    liveSessions: listOf(LiveSession, { coachId: userId }, ({ seats, ...row }) => toResource(row)),
+    liveSessions: listOf(LiveSession, { coachId: userId }, (rows) =>
+      rows.map(({ seats, ...row }) => toResource(row)),
+    ),
   };
   yield `{"exportedAt":${JSON.stringify(now)},"account":${JSON.stringify(account)}`;
   for (const [name, rows] of Object.entries(lists)) {
