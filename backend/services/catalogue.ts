@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Program as Resource, ProgramDay as Day } from '@gym/domain/contracts/programs';
+import { withRecount } from '@gym/domain/rules/keptOrders';
 import { Program, type ProgramRow, toProgram } from '../models/Program';
 import { ProgramDay } from '../models/ProgramDay';
 import { toResource } from '../models/resources';
@@ -15,14 +17,21 @@ const known = new Map<string, Known>();
 let readsBegun = 0;
 let published: readonly Resource[] | undefined;
 
+/** Nearly every change is a follow, which needs no new sort. After any other, the list is made anew. */
+function publishedAfter(before?: Resource, after?: Resource): typeof published {
+  if (!published || !before || !after) return undefined;
+  const onlyFollowers = isDeepStrictEqual({ ...before, followerCount: after.followerCount }, after);
+  return onlyFollowers ? withRecount(published, before, after) : undefined;
+}
+
 function keep(id: string, row: ProgramRow | null | undefined, read: number): void {
   const before = known.get(id);
   if (before ? before.read > read : !row) return;
   const program = row ? toProgram(row) : undefined;
   // A write is heard twice, from its writer and from the change stream. Sort again only once.
-  const changed = JSON.stringify(program) !== JSON.stringify(before?.program);
+  const changed = !isDeepStrictEqual(program, before?.program);
   known.set(id, { program: changed ? program : before?.program, read });
-  if (changed) published = undefined;
+  if (changed) published = publishedAfter(before?.program, program);
 }
 
 /** Call after committing a change to a program. Other processes hear of it a moment later. */

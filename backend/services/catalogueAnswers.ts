@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Catalogue, ProgramQuery } from '@gym/domain/contracts/catalogue';
 import type { Page } from '@gym/domain/contracts/common';
 import type { Program, ProgramSummary } from '@gym/domain/contracts/programs';
+import { inOrder } from '@gym/domain/rules/keptOrders';
 import { searchPrograms } from '@gym/domain/rules/programSearch';
 import { remember } from '@gym/domain/rules/remember';
 import { LRUCache } from 'lru-cache';
@@ -43,14 +44,28 @@ function toSummary(program: Program): ProgramSummary {
   return summary;
 }
 
-const catalogueOf = remember((programs: Programs) => {
+const digestOf = (text: string): string => createHash('sha1').update(text).digest('base64url');
+
+/** Leaves out followers, or one member's follow would send every phone the whole catalogue again. */
+const fingerprintOf = remember((program: Program) =>
+  digestOf(JSON.stringify({ ...toSummary(program), followerCount: undefined })),
+);
+
+const editionOf = remember((programs: Programs) => {
   // In a fixed order, so that every process gives one catalogue the same version.
-  const summaries = searchPrograms(programs, {}).map(toSummary);
-  const version = createHash('sha1').update(JSON.stringify(summaries)).digest('base64url');
-  return { version, whole: prepareJson<Catalogue>({ version, programs: summaries }) };
+  const listed = inOrder(programs, 'recommended');
+  const version = digestOf(listed.map(fingerprintOf).join());
+  const followerCounts = listed.map(({ followerCount }) => followerCount);
+  return { listed, version, counts: prepareJson<Catalogue>({ version, followerCounts }) };
 });
 
-export function catalogueSince(knownVersion?: string): Catalogue | PreparedJson<Catalogue> {
-  const { version, whole } = catalogueOf(publishedPrograms());
-  return version === knownVersion ? { version } : whole;
+const wholeOf = remember((programs: Programs) => {
+  const { listed, version } = editionOf(programs);
+  return prepareJson<Catalogue>({ version, programs: listed.map(toSummary) });
+});
+
+export function catalogueSince(knownVersion?: string): PreparedJson<Catalogue> {
+  const programs = publishedPrograms();
+  const { version, counts } = editionOf(programs);
+  return version === knownVersion ? counts : wholeOf(programs);
 }

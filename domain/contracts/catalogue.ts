@@ -55,6 +55,8 @@ export const Catalogue = z.object({
   version: z.string(),
   /** Left out when the caller has this version already. */
   programs: z.array(ProgramSummary).optional(),
+  /** Sent in their place: a version's programs keep their order, and only these counts move. */
+  followerCounts: z.array(z.int()).optional(),
 });
 export type Catalogue = z.infer<typeof Catalogue>;
 

@@ -57,9 +57,9 @@ export function mixFamilies<P extends ProgramSummary>(programs: readonly P[]): P
 
 /**
  * Whole families, taking turns by level, goal and place. Followers play no part, so the order
- * holds still while a member scrolls or pages through it.
+ * holds still while a member scrolls or pages through it. It is total, whatever order they come in.
  */
-function familyByFamily<P extends ProgramSummary>(programs: readonly P[]): P[] {
+export function familyByFamily<P extends ProgramSummary>(programs: readonly P[]): P[] {
   const families = familiesOf([...programs].sort(oldestFirst));
   const shelves = SHELVES.map(({ level, goal }, index) =>
     dealt(
@@ -73,16 +73,11 @@ function familyByFamily<P extends ProgramSummary>(programs: readonly P[]): P[] {
   return dealt(shelves).flat();
 }
 
-/**
- * A total order, whatever order the programs come in. Ties fall back on the recommended mix.
- * `recommended` leaves families together, for `mixFamilies` to spread once they are filtered.
- */
-export function orderPrograms<P extends ProgramSummary>(
-  programs: readonly P[],
-  sort: ProgramSort,
+/** Takes what `familyByFamily` gives. Ties fall back on the recommended mix. */
+export function sortPrograms<P extends ProgramSummary>(
+  families: readonly P[],
+  sort: keyof typeof COMPARISONS,
 ): P[] {
-  const families = familyByFamily(programs);
-  if (sort === 'recommended') return families;
   return mixFamilies(families)
     .map((program, rank) => ({ program, rank }))
     .sort((a, b) => COMPARISONS[sort](a.program, b.program) || a.rank - b.rank)

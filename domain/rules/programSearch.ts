@@ -1,7 +1,8 @@
 import type { ProgramFilters, ProgramSort } from '../contracts/catalogue';
 import type { Equipment } from '../contracts/exercises';
 import type { ProgramSummary } from '../contracts/programs';
-import { mixFamilies, orderPrograms } from './programOrder';
+import { inOrder } from './keptOrders';
+import { mixFamilies } from './programOrder';
 import { remember } from './remember';
 import { searchableTitle, titleMatcher } from './titleSearch';
 
@@ -20,8 +21,8 @@ const EASIEST_TO_DROP: readonly FilterName[] = [
 ];
 
 const titleOf = remember((program: ProgramSummary) => searchableTitle(program.title));
-const ordersOf = remember(
-  (_catalogue: readonly ProgramSummary[]): Partial<Record<ProgramSort, ProgramSummary[]>> => ({}),
+const sectionsOf = remember(
+  (_ordered: readonly ProgramSummary[]): Record<string, ProgramSummary[]> => ({}),
 );
 
 export function canBeDoneWith(program: ProgramSummary, owned: readonly Equipment[]): boolean {
@@ -51,8 +52,13 @@ export function searchPrograms<P extends ProgramSummary>(
   filters: ProgramFilters,
   sort: ProgramSort = 'recommended',
 ): P[] {
-  const ordered = (ordersOf(catalogue)[sort] ??= orderPrograms(catalogue, sort)) as P[];
-  const matches = ordered.filter(matcher(filters));
+  const { level, goal, location, ...finer } = filters;
+  const ordered = inOrder(catalogue, sort);
+  // These three have few combinations, so each is kept and the finer filters read only that part.
+  const section = (sectionsOf(ordered)[`${level} ${goal} ${location}`] ??= ordered.filter(
+    matcher({ level, goal, location }),
+  )) as P[];
+  const matches = section.filter(matcher(finer));
   return sort === 'recommended' ? mixFamilies(matches) : matches;
 }
 

@@ -11,16 +11,24 @@ const meta = { offline: true };
 export const PROGRAMS_KEY = ['programs'];
 export const CATALOGUE_KEY = [...PROGRAMS_KEY, 'catalogue'];
 
-type KeptCatalogue = Required<Catalogue>;
+type KeptCatalogue = Required<Pick<Catalogue, 'version' | 'programs'>>;
 
 const programsOf = ({ programs }: KeptCatalogue): ProgramSummary[] => programs;
+
+function recounted(programs: ProgramSummary[] = [], counts: number[] = []): ProgramSummary[] {
+  return programs.map((program, index) => {
+    const followerCount = counts[index] ?? program.followerCount;
+    return followerCount === program.followerCount ? program : { ...program, followerCount };
+  });
+}
 
 export const catalogueQuery: UseQueryOptions<KeptCatalogue> = {
   queryKey: CATALOGUE_KEY,
   async queryFn({ client, signal }) {
     const kept = client.getQueryData<KeptCatalogue>(CATALOGUE_KEY);
     const answer = await call('GET /catalogue', { query: { have: kept?.version }, signal });
-    return { version: answer.version, programs: answer.programs ?? kept?.programs ?? [] };
+    const programs = answer.programs ?? recounted(kept?.programs, answer.followerCounts);
+    return { version: answer.version, programs };
   },
   meta,
 };
