@@ -176,7 +176,7 @@ test('offline, a day that was never opened shows its demonstration still', async
   const { week, day, exercises } = days.items.at(-1)!;
   const { exerciseId } = exercises.find(({ warmUp }) => !warmUp)!;
   const { stillUrl } = library.items.find((each) => each.id === exerciseId)!;
-  const page = await sam.open(`/following/${id}`);
+  const page = await sam.open(`/following/${id}`, { serviceWorkers: 'allow' });
   await expect
     .poll(() => page.evaluate(async (url) => (await caches.match(url))?.ok, stillUrl))
     .toBe(true);

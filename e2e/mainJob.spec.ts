@@ -7,7 +7,7 @@ test('a newcomer signs in, filters, follows a program and logs a session, and pr
   api,
   openApp,
 }) => {
-  const page = await openApp(null);
+  const page = await openApp(null, '/', { serviceWorkers: 'allow' });
   await signInWithCode(page, api, newEmail());
   await button(page, 'Skip').click();
 

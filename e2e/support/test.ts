@@ -8,6 +8,7 @@ import {
 } from '@playwright/test';
 import { startServerProcess, type ServerProcess } from '../../scripts/support/serverProcess';
 import { StandInApi, type Account } from './api';
+import { holdServiceWorker, installServiceWorker } from './serviceWorker';
 import { signedInStorage } from './session';
 import { Watchdog, type Failure } from './watchdog';
 
@@ -16,7 +17,10 @@ export { expectAccessible } from './accessibility';
 
 interface Fixtures {
   api: StandInApi;
-  /** Opens a page in a context of its own, like one more phone. `null` is signed out. */
+  /**
+   * Opens a page in a context of its own, like one more phone. `null` is signed out. Its service
+   * worker installs only at `goOffline`, unless the options say `serviceWorkers: 'allow'`.
+   */
   openApp(account: Account | null, path?: string, options?: BrowserContextOptions): Promise<Page>;
   /** Says which failed requests this test causes, such as `409` or `'offline'`. */
   expectFailedRequests(...failures: Failure[]): void;
@@ -69,6 +73,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       const context = await browser.newContext({ baseURL, storageState, ...options });
       contexts.push(context);
       watchdog.watch(context, baseURL);
+      if (!options.serviceWorkers) await holdServiceWorker(context);
       const page = await context.newPage();
       await page.goto(path);
       return page;
@@ -81,7 +86,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
   goOffline: ({ watchdog }, use) =>
     use(async (page) => {
       watchdog.allow('offline');
-      await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+      await installServiceWorker(page);
       await page.context().setOffline(true);
     }),
 
