@@ -16,7 +16,8 @@ export function LoopingClip({ url }: { url: string }): ReactNode {
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'web') return player.play();
+    // Android's `play` returns a value, which React must not take for a clean-up.
+    if (Platform.OS !== 'web') return void player.play();
     // expo-video leaves a browser's refusal to play uncaught. Here the still simply stays.
     const element = view.current?.nativeRef.current as HTMLVideoElement | undefined;
     element?.play().catch(() => setDrawn(false));
