@@ -22,7 +22,8 @@ jest.mock('expo-video', () => ({
   VideoView: require('react-native').View,
   useVideoPlayer: () =>
     require('react').useState(() => ({
-      play: jest.fn(),
+      // On Android it returns a value, which no effect may pass on.
+      play: jest.fn(() => ({})),
       pause: jest.fn(),
       addListener: () => ({ remove() {} }),
     }))[0],
