@@ -89,19 +89,36 @@ test('reduced motion shows the still until the member asks for the clip', async 
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
 });
 
-test('a follower starts any day from the plan', async ({ api, openApp }) => {
+test("a follower's plan opens on the week they have reached, and starts any day", async ({
+  api,
+  openApp,
+}) => {
   const member = await api.account();
-  const [{ id }] = await programsFor(member);
+  const { id } = (await programsFor(member)).find(({ weeks }) => weeks >= 8)!;
   await member.post('/enrolments', { programId: id });
   const days = (await member.get<Listing<ProgramDay>>(`/programs/${id}/days`)).items;
+  const [first, second] = days.filter(({ week }) => week === 7);
+  const entries = [{ exercise: 'Squat', reps: 8 }];
+  const log = { id: crypto.randomUUID(), doneAt: new Date(), entries };
+  await member.post('/session-logs', { ...log, programDayId: days[days.indexOf(first) - 1].id });
   const page = await openApp(member, `/programs/${id}`);
+  await page.getByRole('radiogroup', { name: 'Week' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('radio', { name: 'Week 7', checked: true })).toBeInViewport();
   await page.getByRole('button', { name: 'Day 2 ·' }).click();
   await page.getByRole('button', { name: 'Start this day' }).click();
-  await expect(page).toHaveURL(new RegExp(`/session/${days[1].id}`));
+  await expect(page).toHaveURL(new RegExp(`/session/${second.id}`));
 });
 
-test('a link to no program says so', async ({ api, openApp, expectFailedRequests }) => {
+test('a link to no program, or to no page, says so', async ({
+  api,
+  openApp,
+  expectFailedRequests,
+}) => {
   expectFailedRequests(404);
   const page = await openApp(await api.account(), '/programs/nothing');
   await expect(page.getByText('Program not found')).toBeVisible();
+
+  await page.goto('/nowhere');
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await expectAccessible(page);
 });

@@ -34,7 +34,7 @@ export const LevelAndGoalChips = memo(function LevelAndGoalChips({
   shelf: Shelf;
 }): ReactNode {
   const width = Math.min(useWindowDimensions().width, size.column);
-  const minWidth = (width - 2 * space.gutter - 2 * space.sm) / 3;
+  const minWidth = Math.floor((width - 2 * space.gutter - 2 * space.sm) / 3);
   return (
     <View>
       {(['level', 'goal'] as const).map((filter) => (

@@ -2,11 +2,12 @@ import type { Program, ProgramDay } from '@gym/domain/contracts/programs';
 import { nextDayId } from '@gym/domain/rules/progress';
 import { weeklySets } from '@gym/domain/rules/weeklySets';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { size } from '@/constants/theme';
 import { useEnrolments } from '@/queries/enrolments';
 import type { ExerciseLibrary } from '@/queries/exercises';
 import { dotted } from '@/utils/words';
@@ -30,6 +31,11 @@ export function ProgramPlan({ program, days, library }: Props): ReactNode {
   // By number, so that stepping through the weeks shows how one day changes.
   const [openDay, setOpenDay] = useState(start?.day);
 
+  const strip = useRef<ScrollView>(null);
+  // Part of the week before stays in view, to show that the strip scrolls both ways.
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    strip.current?.scrollTo({ x: Math.max(0, layout.x - size.control), animated: false });
+
   const daysOf = (number: number): ProgramDay[] => days.filter((day) => day.week === number);
   const isEasy = (number: number): boolean => daysOf(number).some((day) => day.easy);
   const isDone = ({ id }: ProgramDay): boolean => enrolment?.completedDayIds.includes(id) ?? false;
@@ -40,16 +46,17 @@ export function ProgramPlan({ program, days, library }: Props): ReactNode {
       <Section title="The plan">
         {weeks.length > 1 && (
           <View role="radiogroup" aria-label="Week">
-            <ChipStrip>
+            <ChipStrip ref={strip}>
               {weeks.map((number) => (
-                <Chip
-                  key={number}
-                  role="radio"
-                  label={dotted(`Week ${number}`, isEasy(number) && 'easy')}
-                  icon={daysOf(number).every(isDone) ? Check : undefined}
-                  selected={number === week}
-                  onPress={() => setWeek(number)}
-                />
+                <View key={number} onLayout={number === start?.week ? bringIntoView : undefined}>
+                  <Chip
+                    role="radio"
+                    label={dotted(`Week ${number}`, isEasy(number) && 'easy')}
+                    icon={daysOf(number).every(isDone) ? Check : undefined}
+                    selected={number === week}
+                    onPress={() => setWeek(number)}
+                  />
+                </View>
               ))}
             </ChipStrip>
           </View>

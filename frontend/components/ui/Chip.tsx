@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radius, space } from '@/constants/theme';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Stack';
@@ -80,15 +80,26 @@ export function Choices<Value>({
   );
 }
 
-/** One line of chips that scrolls out to the screen's edges. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+/** No phone's shorter side is this long. */
+const BEYOND_PHONES = 500;
+
+interface StripProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
+/** One line of chips that scrolls out to the screen's edges. A mouse cannot swipe, so a big window wraps it. */
+export function ChipStrip({ children, ref }: StripProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const wraps = Math.min(width, height) >= BEYOND_PHONES;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.stripContent}
+      contentContainerStyle={[styles.stripContent, wraps && styles.wrapped]}
     >
       {children}
     </ScrollView>
@@ -111,4 +122,5 @@ const styles = StyleSheet.create({
   choices: { columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
   stripContent: { gap: space.sm, paddingHorizontal: space.gutter },
+  wrapped: { flex: 1, flexWrap: 'wrap', rowGap: space.xs },
 });
