@@ -16,7 +16,9 @@ export function useFieldAboveKeyboard(
   useEffect(() => {
     if (!typing) return;
     if (Platform.OS === 'web')
-      return void document.querySelector('input:focus')?.scrollIntoView({ block: 'center' });
+      return void document
+        .querySelector('input:focus, textarea:focus')
+        ?.scrollIntoView({ block: 'center' });
     top.current?.measureInWindow((_topX, topY) => {
       TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, y) => {
         scroll.current?.scrollTo({ y: y - topY - space.xl });

@@ -1,8 +1,9 @@
 import { setsByExercise } from '@gym/domain/rules/loggedSets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DateFields } from '@/components/ui/DateFields';
 import { FormField } from '@/components/ui/Field';
@@ -12,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
+import { useFieldAboveKeyboard } from '@/hooks/useFieldAboveKeyboard';
 import { useToday } from '@/hooks/useNow';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useCorrectLog, useSessionLog, type AnyLog } from '@/queries/sessionLogs';
@@ -42,9 +44,15 @@ function LogForm({ log }: { log: AnyLog }): ReactNode {
     goBack(`/history/${log.id}`);
   });
 
+  const scroll = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
+  useFieldAboveKeyboard(scroll, top, true);
+
   return (
     <Screen
+      scrollRef={scroll}
       header={header}
+      hero={<View ref={top} collapsable={false} />}
       footer={
         <>
           <Notice

@@ -51,7 +51,7 @@ function NumberField({
         ref={ref}
         labelHidden
         label={`Set ${number} ${FIELD_NAMES[field].toLowerCase()}${field === 'weightKg' ? ` in ${unit}` : ''}`}
-        aria-invalid={invalid}
+        invalid={invalid}
         placeholder="–"
         selectTextOnFocus
         value={value}

@@ -24,8 +24,11 @@ export function DateFields<Typed extends FieldValues, Parsed>({
   name,
   label,
 }: Props<Typed, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const date: DateParts = field.value ?? EMPTY_DATE;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const date: DateParts = value ?? EMPTY_DATE;
   return (
     <Stack gap="sm" role="group" aria-label={label}>
       <Text variant="label">{label}</Text>
@@ -34,10 +37,13 @@ export function DateFields<Typed extends FieldValues, Parsed>({
           <Stack key={part} style={{ flex }}>
             <Field
               {...input}
+              // A refused form focuses it, which brings the error into view.
+              ref={part === 'day' ? ref : undefined}
               labelHidden
+              invalid={fieldState.invalid}
               inputMode="numeric"
               value={date[part]}
-              onChangeText={(typed) => field.onChange({ ...date, [part]: typed })}
+              onChangeText={(typed) => onChange({ ...date, [part]: typed })}
             />
           </Stack>
         ))}

@@ -14,6 +14,8 @@ export interface FieldProps extends TextInputProps {
   trailing?: ReactNode;
   hint?: string;
   error?: string;
+  /** Marks the field when its error is shown elsewhere, as for a row of fields. */
+  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,7 @@ export function Field({
   trailing,
   hint,
   error,
+  invalid,
   style,
   onFocus,
   onBlur,
@@ -31,6 +34,7 @@ export function Field({
 }: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
   const line = error ?? hint;
+  const refused = invalid || !!error;
   return (
     <Stack gap="sm">
       {!labelHidden && (
@@ -38,7 +42,7 @@ export function Field({
           {label}
         </Text>
       )}
-      <Stack row gap={0} style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
+      <Stack row gap={0} style={[styles.box, focused && styles.focused, refused && styles.refused]}>
         {icon && (
           <Stack style={styles.icon}>
             <Icon icon={icon} tone="secondary" />
@@ -46,7 +50,7 @@ export function Field({
         )}
         <TextInput
           aria-label={label}
-          aria-invalid={!!error}
+          aria-invalid={refused}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.primary}
           keyboardAppearance="dark"
