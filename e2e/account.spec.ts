@@ -32,6 +32,12 @@ test('acceptance check 2: a wrong membership number shows "Membership not found"
   await page.getByRole('button', { name: 'Skip' }).click();
   await expect(greeting(page)).toBeVisible();
   await expectAccessible(page);
+
+  await page.goto('/link-membership');
+  await expect(page.getByLabel('Membership number')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(greeting(page)).toBeVisible();
 });
 
 test('Pasted code: "482 913" fills six boxes, and a wrong code leaves the member on the form', async ({

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { LinkMembershipForm } from '@/components/account/LinkMembershipForm';
+import { BackButton } from '@/components/ui/Headers';
 import { goBack } from '@/utils/navigation';
 
 export default function LinkMembership(): ReactNode {
-  return <LinkMembershipForm onDone={goBack} />;
+  return <LinkMembershipForm header={<BackButton />} onDone={goBack} />;
 }

@@ -17,7 +17,12 @@ import { AccountPage } from './AccountPage';
 
 const TypedLink = MembershipLink.extend({ dob: TypedDate });
 
-export function LinkMembershipForm({ onDone }: { onDone: () => void }): ReactNode {
+interface Props {
+  header?: ReactNode;
+  onDone: () => void;
+}
+
+export function LinkMembershipForm({ header, onDone }: Props): ReactNode {
   const link = useLinkMembership();
   const form = useForm({
     resolver: zodResolver(TypedLink),
@@ -34,6 +39,7 @@ export function LinkMembershipForm({ onDone }: { onDone: () => void }): ReactNod
       icon={IdCard}
       title="Link membership"
       message="It opens classes, live coaching and your club's news. Programs work without one."
+      header={header}
       links={<Button kind="link" label="Skip" onPress={onDone} />}
     >
       <FormField

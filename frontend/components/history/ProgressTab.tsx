@@ -82,7 +82,7 @@ export function ProgressTab(): ReactNode {
           icon={TrendingUp}
           title="No progress to show yet"
           message="Log your first sets to start a streak, charts and records."
-          action={{ label: 'Find a program', onPress: () => router.navigate('/programs') }}
+          action={{ label: 'Find a program', onPress: () => router.dismissTo('/programs') }}
         />
       }
     />

@@ -73,7 +73,7 @@ export function SessionsTab(): ReactNode {
             icon={ClipboardList}
             title="No sessions yet"
             message="Every session that you complete is kept here, set by set."
-            action={{ label: 'Find a program', onPress: () => router.navigate('/programs') }}
+            action={{ label: 'Find a program', onPress: () => router.dismissTo('/programs') }}
           />
         )
       }
