@@ -2,7 +2,7 @@ import { placeOfDay, type Upcoming } from '@gym/domain/rules/agenda';
 import { dayMinutes } from '@gym/domain/rules/sessionLength';
 import { useProgramDays } from '@/queries/programs';
 import { weekAndDay } from '@/utils/planWords';
-import { dotted } from '@/utils/words';
+import { dotted, inMinutes } from '@/utils/words';
 
 /** A day's title, over "Week 1, day 2 · 35 min". It never waits for the days to load. */
 export function useDayFacts({ enrolment, dayId, slot }: Upcoming): {
@@ -15,6 +15,6 @@ export function useDayFacts({ enrolment, dayId, slot }: Upcoming): {
   const minutes = day ? dayMinutes(day.exercises) : slot?.minutes;
   return {
     title: title ?? place,
-    facts: dotted(title && place, minutes !== undefined && `${minutes} min`),
+    facts: dotted(title && place, minutes !== undefined && inMinutes(minutes)),
   };
 }

@@ -1,13 +1,13 @@
 import type { Equipment } from '@gym/domain/contracts/exercises';
 import type { ProgramSummary } from '@gym/domain/contracts/programs';
 import { EQUIPMENT_LABELS } from '@/constants/labels';
-import { counted, dotted } from './words';
+import { counted, dotted, inMinutes } from './words';
 
 export const daysAWeek = (days: number): string => `${counted(days, 'day')} a week`;
 
 /** "8 weeks · 3 days a week · 30 min". */
 export function commitment({ weeks, daysPerWeek, minutes }: ProgramSummary): string {
-  return dotted(counted(weeks, 'week'), daysAWeek(daysPerWeek), `${minutes} min`);
+  return dotted(counted(weeks, 'week'), daysAWeek(daysPerWeek), inMinutes(minutes));
 }
 
 /** "dumbbells, a bench and a step", or "no equipment". */

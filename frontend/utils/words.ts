@@ -7,3 +7,8 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 export function dotted(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+/** "45 min", never split over two lines. */
+export function inMinutes(minutes: number): string {
+  return `${minutes}\u00A0min`;
+}

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LOCATION_LABELS } from '@/constants/labels';
+import { space } from '@/constants/theme';
 import type { ShelfView } from '@/hooks/useShelf';
 import { changeFilters, resetFilters } from '@/stores/catalogueFilters';
 import { counted } from '@/utils/words';
@@ -63,7 +64,7 @@ export function FilterSheet({
           count === undefined ? 'Done' : count ? `Show ${counted(count, 'program')}` : 'No match'
         }
         onPress={onClose}
-        style={{ flexGrow: 1, flexBasis: 160 }}
+        style={{ flexGrow: 1, flexBasis: 160, paddingHorizontal: space.xs }}
       />
     </Stack>
   );

@@ -3,7 +3,7 @@ import { placeOfDay } from '@gym/domain/rules/agenda';
 import { nextDayId } from '@gym/domain/rules/progress';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
@@ -21,10 +21,13 @@ const LOOKS = {
   'to do': { tone: 'soft', ground: colors.page, border: colors.hairline },
 } satisfies Record<string, { tone: Tone; ground: string; border: string }>;
 
+const WEEK_NAME_WIDTH = 62;
+
 /** Every day of the program, week by week. Any of them opens its session. */
 export function DayMap({ enrolment }: { enrolment: Enrolment }): ReactNode {
   const { dayIds, completedDayIds, missedDayIds, status, program } = enrolment;
   const days = useProgramDays(program.id).data;
+  const { fontScale } = useWindowDimensions();
   const next = status === 'active' && nextDayId(enrolment);
 
   function stateOf(id: string): keyof typeof LOOKS {
@@ -62,7 +65,7 @@ export function DayMap({ enrolment }: { enrolment: Enrolment }): ReactNode {
         const ids = dayIds.slice(index * program.daysPerWeek, (index + 1) * program.daysPerWeek);
         return (
           <Stack key={index} row wrap gap="xs">
-            <Stack gap={0} style={styles.week}>
+            <Stack gap={0} style={{ minWidth: WEEK_NAME_WIDTH * fontScale }}>
               <Text variant="label" tone="soft">{`Week ${index + 1}`}</Text>
               {days?.find(({ week }) => week === index + 1)?.easy && (
                 <Text variant="caption" tone="secondary">
@@ -87,7 +90,6 @@ export function DayMap({ enrolment }: { enrolment: Enrolment }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { padding: space.md },
-  week: { minWidth: 62 },
   // The days go under their week's name when they do not fit beside it.
   days: { flexGrow: 1, flexShrink: 1 },
   day: {

@@ -17,7 +17,7 @@ import { space } from '@/constants/theme';
 import type { ExerciseLibrary } from '@/queries/exercises';
 import { dayBlocks } from '@/utils/dayBlocks';
 import { sessionLink } from '@/utils/sessionLink';
-import { counted, dotted } from '@/utils/words';
+import { counted, dotted, inMinutes } from '@/utils/words';
 import { ExerciseLine } from './ExerciseLine';
 
 interface Props {
@@ -39,7 +39,11 @@ export function DayCard({ day, library, enrolmentId, standing, open, onToggle }:
         <Stack grow gap={0}>
           <Text variant="row">{day.title}</Text>
           <Text variant="caption" tone="secondary">
-            {dotted(`Day ${day.day}`, counted(working, 'exercise'), `${dayMinutes(exercises)} min`)}
+            {dotted(
+              `Day ${day.day}`,
+              counted(working, 'exercise'),
+              inMinutes(dayMinutes(exercises)),
+            )}
           </Text>
         </Stack>
         {standing === 'done' && <Badge label="Done" accent="success" />}

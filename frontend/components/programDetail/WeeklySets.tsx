@@ -1,6 +1,6 @@
 import { Muscle } from '@gym/domain/contracts/exercises';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -12,6 +12,8 @@ import { BodyMap } from './BodyMap';
 
 /** A full bar is never fewer sets than this, so a light week looks light. */
 const LEAST_FULL_BAR = 10;
+/** With less room than this beside the figure, the bars go under it. */
+const BARS_WIDTH = 110;
 
 interface Props {
   week: number;
@@ -19,6 +21,7 @@ interface Props {
 }
 
 export function WeeklySets({ week, sets }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const worked = Muscle.options
     .filter((muscle) => sets[muscle] > 0)
     .sort((a, b) => sets[b] - sets[a]);
@@ -31,7 +34,7 @@ export function WeeklySets({ week, sets }: Props): ReactNode {
       <Card style={styles.card}>
         <Stack row wrap gap="md" justify="center">
           <BodyMap share={share} />
-          <Stack gap="xs" style={styles.bars}>
+          <Stack gap="xs" style={{ flexGrow: 1, flexBasis: BARS_WIDTH * fontScale }}>
             {worked.map((muscle) => (
               <View
                 key={muscle}
@@ -62,7 +65,6 @@ export function WeeklySets({ week, sets }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  bars: { flexGrow: 1, flexBasis: 110 },
   track: { borderRadius: radius.pill, backgroundColor: colors.pressed },
   bar: { height: 3, borderRadius: radius.pill, backgroundColor: colors.primary },
 });

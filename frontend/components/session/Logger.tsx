@@ -1,6 +1,6 @@
 import { currentExercise, nextSet, type Session } from '@gym/domain/rules/session/model';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Demonstration } from '@/components/exercises/Demonstration';
 import { ExerciseCues } from '@/components/exercises/ExerciseCues';
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { space } from '@/constants/theme';
 import { useFieldAboveKeyboard } from '@/hooks/useFieldAboveKeyboard';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useSessionEnding } from '@/hooks/useSessionEnding';
 import { type SetForm, SetForms } from '@/hooks/useSetForm';
@@ -25,7 +26,7 @@ import { SetList } from './SetList';
 import { SwapSheet } from './SwapSheet';
 import { WarmUps } from './WarmUps';
 
-/** Narrow phones are short too, and need their height for the sets. */
+/** Narrow phones are short too. Like large text, they need the height for the sets. */
 const NARROW_WIDTH = 360;
 
 function SaveProblem(): ReactNode {
@@ -50,7 +51,7 @@ export function Logger({ session }: { session: Session }): ReactNode {
   const barWeightKg = lift.load === 'barbell' ? nextSet(session)?.values.weightKg : undefined;
   // It stays for the whole first exercise, so that no row moves under a thumb.
   const warmingUp = session.warmUps.length > 0 && exercise === session.exercises[0];
-  const demonstrationHeight = useWindowDimensions().width < NARROW_WIDTH ? 112 : 176;
+  const demonstrationHeight = useRoomFor(NARROW_WIDTH) ? 176 : 112;
 
   const scroll = useRef<ScrollView>(null);
   const top = useRef<View>(null);

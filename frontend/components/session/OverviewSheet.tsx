@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useExerciseLibrary } from '@/queries/exercises';
 import { useEditSession } from '@/stores/session';
 import { counted, dotted } from '@/utils/words';
@@ -34,12 +35,15 @@ function standing(exercise: SessionExercise, isCurrent: boolean): ReactNode {
 export function OverviewSheet({ session, onDiscard, onClose }: Props): ReactNode {
   const edit = useEditSession();
   const library = useExerciseLibrary().data;
+  // On a narrow row, a badge would leave no room for the name.
+  const badged = useRoomFor(375);
   return (
     <Sheet title="All exercises" onClose={onClose}>
       <Stack gap="sm">
         {session.exercises.map((exercise) => {
           const { key, plan, sets, skipped } = exercise;
           const done = `${sets.filter(isLogged).length} of ${counted(sets.length, 'set')}`;
+          const isCurrent = key === session.currentKey && isOpen(exercise);
           return (
             <Row
               key={key}
@@ -49,8 +53,12 @@ export function OverviewSheet({ session, onDiscard, onClose }: Props): ReactNode
                 />
               }
               title={plan.prescribed.name}
-              detail={dotted(skipped ? 'Skipped' : done, groupName(session, exercise))}
-              trailing={standing(exercise, key === session.currentKey)}
+              detail={dotted(
+                isCurrent && !badged && 'Now',
+                skipped ? 'Skipped' : done,
+                groupName(session, exercise),
+              )}
+              trailing={standing(exercise, isCurrent && badged)}
               onPress={() => {
                 edit((latest) => goTo(latest, key));
                 onClose();

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tint, type Accent } from '@/constants/theme';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function Notice({ message, accent = 'danger', action }: Props): ReactNode {
+  const beside = useRoomFor(350);
   if (!message) return null;
   const urgent = accent === 'danger' || accent === 'warning';
   return (
@@ -30,15 +32,18 @@ export function Notice({ message, accent = 'danger', action }: Props): ReactNode
       style={[styles.notice, { backgroundColor: tint(accent) }]}
     >
       <Icon icon={urgent ? CircleAlert : Info} tone={accent} size={18} />
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button kind="link" {...action} />}
+      <Stack grow row={beside} gap={beside ? 'gap' : 0}>
+        <Text variant="caption" style={[styles.message, beside && { flex: 1 }]}>
+          {message}
+        </Text>
+        {action && <Button kind="link" {...action} style={!beside && styles.below} />}
+      </Stack>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control, paddingHorizontal: 14 },
-  message: { flex: 1, paddingVertical: space.gap },
+  message: { paddingVertical: space.gap },
+  below: { alignSelf: 'flex-start', paddingHorizontal: 0, marginTop: -space.gap },
 });

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { size, space } from '@/constants/theme';
 import { openSlot } from '@/utils/planNavigation';
 import { weekAndDay } from '@/utils/planWords';
-import { dotted } from '@/utils/words';
+import { dotted, inMinutes } from '@/utils/words';
 
 /** The frame around a grip, a `SlotSummary` and a menu button. */
 export function SlotCard({ style, ...props }: ComponentProps<typeof Stack>): ReactNode {
@@ -34,7 +34,7 @@ interface SummaryProps extends Partial<TappableProps> {
 /** What a slot holds. A tap opens its session. */
 export function SlotSummary({ slot, style, ...props }: SummaryProps): ReactNode {
   const { dayTitle, programTitle, time, minutes, done } = slot;
-  const facts = dotted(weekAndDay(slot), `${minutes} min`);
+  const facts = dotted(weekAndDay(slot), inMinutes(minutes));
   return (
     <Tappable
       aria-label={[dayTitle, done && 'Done', time, facts, programTitle].filter(Boolean).join('. ')}

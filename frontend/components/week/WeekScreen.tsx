@@ -43,7 +43,7 @@ export function WeekScreen(): ReactNode {
       />
       <WeekStepper unit="week" onStep={(by) => show(addDays(weekStart, by * 7))}>
         <Stack row wrap justify="space-between" gap={0}>
-          <Stack gap={0}>
+          <Stack gap={0} style={{ flexShrink: 1 }}>
             <Text variant="row">{weekFromNow(weekStart, today)}</Text>
             <Text variant="caption" tone="secondary">
               {dotted(weekSpan(weekStart), weekStart === thisWeek && tally)}
