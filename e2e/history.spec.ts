@@ -1,15 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@gym/domain/rules/calendar';
-import { aLifter, button, openInParis, queue, shown, squats, weightOf } from './support/history';
-import { expect, expectAccessible, test } from './support/test';
+import { button, queue, shown, squats, test, weightOf } from './support/history';
+import { expect, expectAccessible } from './support/test';
+
+async function edit(page, log: RegExp) {
+  await button(page, log).click();
+  await button(page, 'Edit session').click();
+}
 
 test('Local dates: a session finished on Monday at 00:30 in Paris is shown on Monday, in its week', async ({
-  api,
-  openApp,
+  sam,
 }) => {
-  const sam = await aLifter(api);
   await sam.log({ startedAt: '2027-01-10T22:55:00Z', doneAt: '2027-01-10T23:30:00Z' });
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
 
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['This week']);
   await expect(button(page, /Monday 11 January, 35 min · 3 sets · 1,440 kg/)).toBeVisible();
@@ -23,12 +26,10 @@ test('Local dates: a session finished on Monday at 00:30 in Paris is shown on Mo
 });
 
 test('Dialogs: deleting a log asks first, then takes it out of the list and the progress', async ({
-  api,
-  openApp,
+  sam,
 }) => {
-  const sam = await aLifter(api);
   await sam.log();
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
   await button(page, /Tuesday 12 January/).click();
   await expect(shown(page, '60 kg × 8 reps')).toHaveCount(3);
   await expectAccessible(page);
@@ -41,14 +42,18 @@ test('Dialogs: deleting a log asks first, then takes it out of the list and the 
 
   await expect(shown(page, 'No sessions yet')).toBeVisible();
   expect(await sam.get('/enrolments')).toMatchObject({ items: [{ progress: 0 }] });
+
+  await button(page, 'Find a program').click();
+  await expect(page).toHaveURL('/programs');
+  // The tabs behind History, not a second set on top of it.
+  await expect(page.getByRole('tab', { name: 'Home', includeHidden: true })).toHaveCount(1);
 });
 
-test('Units: 135 lb, saved and reopened, is 135 lb', async ({ api, openApp }) => {
-  const sam = await aLifter(api);
+test('Units: 135 lb, saved and reopened, is 135 lb', async ({ sam }) => {
   await sam.patch('/me', { weightUnit: 'lb' });
   sam.user.weightUnit = 'lb';
   const { id } = await sam.log({ entries: squats(62.5, 2) });
-  const page = await openInParis(openApp, sam, `/history/${id}/edit`);
+  const page = await sam.open(`/history/${id}/edit`);
 
   await weightOf(page, 1, 'lb').fill('135');
   await button(page, 'Save changes').click();
@@ -59,13 +64,9 @@ test('Units: 135 lb, saved and reopened, is 135 lb', async ({ api, openApp }) =>
   expect((await sam.stored(id)).entries.map(({ weightKg }) => weightKg)).toEqual([61.235, 62.5]);
 });
 
-test('Recycled rows: typing in the last of 40 sets changes only that set', async ({
-  api,
-  openApp,
-}) => {
-  const sam = await aLifter(api);
+test('Recycled rows: typing in the last of 40 sets changes only that set', async ({ sam }) => {
   const { id } = await sam.log({ entries: squats(60, 40) });
-  const page = await openInParis(openApp, sam, `/history/${id}/edit`);
+  const page = await sam.open(`/history/${id}/edit`);
 
   await weightOf(page, 40).fill('62,5');
   await weightOf(page, 1).scrollIntoViewIfNeeded();
@@ -78,14 +79,11 @@ test('Recycled rows: typing in the last of 40 sets changes only that set', async
 });
 
 test('an edit names a bad weight, is not lost by going back, and shows in the log and the list', async ({
-  api,
-  openApp,
+  sam,
 }) => {
-  const sam = await aLifter(api);
   await sam.log();
-  const page = await openInParis(openApp, sam, '/history');
-  await button(page, /Tuesday 12 January/).click();
-  await button(page, 'Edit session').click();
+  const page = await sam.open();
+  await edit(page, /Tuesday 12 January/);
 
   await weightOf(page, 3).fill('500,5');
   await button(page, 'Save changes').click();
@@ -96,7 +94,11 @@ test('an edit names a bad weight, is not lost by going back, and shows in the lo
   await weightOf(page, 3).fill('70');
   await button(page, 'Remove set 1').click();
   await button(page, 'Add set').click();
-  await page.getByRole('textbox', { name: 'Day' }).fill('8');
+  const day = page.getByRole('textbox', { name: 'Day' });
+  await day.fill('41');
+  await button(page, 'Save changes').click();
+  await expect(day).toBeFocused();
+  await day.fill('8');
   await page.getByRole('textbox', { name: 'Note' }).fill('Belt on');
   await button(page, 'Save changes').click();
 
@@ -112,17 +114,15 @@ test('an edit names a bad weight, is not lost by going back, and shows in the lo
 });
 
 test('a long history pages as it scrolls, and an exercise leads to its chart and records', async ({
-  api,
-  openApp,
+  sam,
 }) => {
-  const sam = await aLifter(api);
   for (let ago = 0; ago < 25; ago++) {
     await sam.log({
       doneAt: `${addDays('2027-01-12', -ago)}T18:00:00Z`,
       entries: squats(90 - ago),
     });
   }
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
   await button(page, /Tuesday 12 January/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
@@ -144,14 +144,12 @@ test('a long history pages as it scrolls, and an exercise leads to its chart and
 });
 
 test('the export holds stored and queued logs, and no formula', async ({
-  api,
-  openApp,
+  sam,
   expectFailedRequests,
 }) => {
   expectFailedRequests(500);
-  const sam = await aLifter(api);
   await sam.log({ entries: squats(62.5, 1), note: '=SUM(A1)' });
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
   await page.context().route('**/api/session-logs', (route) => route.fulfill({ status: 500 }));
   await queue(page, sam, [sam.draft({ doneAt: '2027-01-13T08:00:00Z', entries: squats(65, 1) })]);
   await expect(button(page, /Waiting to send/)).toBeVisible();
@@ -167,13 +165,11 @@ test('the export holds stored and queued logs, and no formula', async ({
 });
 
 test('a refused log needs attention, and can be fixed or discarded', async ({
-  api,
-  openApp,
+  sam,
   expectFailedRequests,
 }) => {
   expectFailedRequests(400, 404);
-  const sam = await aLifter(api);
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
   const refusal = { status: 400, json: { code: 'invalid', message: 'Too heavy' } };
   await page
     .context()
@@ -193,8 +189,7 @@ test('a refused log needs attention, and can be fixed or discarded', async ({
   await expectAccessible(page);
   await button(page, 'Discard').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
-  await button(page, /Tuesday 12 January.*Needs attention/).click();
-  await button(page, 'Edit session').click();
+  await edit(page, /Tuesday 12 January.*Needs attention/);
   await weightOf(page, 1).fill('45');
   await button(page, 'Save changes').click();
 
@@ -205,19 +200,16 @@ test('a refused log needs attention, and can be fixed or discarded', async ({
 });
 
 test('offline, history and its logs still open, and a failed save keeps what was typed', async ({
-  api,
-  openApp,
+  sam,
   goOffline,
 }) => {
-  const sam = await aLifter(api);
   await sam.log();
-  const page = await openInParis(openApp, sam, '/history');
+  const page = await sam.open();
   await expect(button(page, /Tuesday 12 January/)).toBeVisible();
   await goOffline(page);
   await page.reload();
 
-  await button(page, /Tuesday 12 January/).click();
-  await button(page, 'Edit session').click();
+  await edit(page, /Tuesday 12 January/);
   await weightOf(page, 1).fill('65');
   await button(page, 'Save changes').click();
 

@@ -115,13 +115,11 @@ test('sets can be undone, an exercise swapped or skipped, and a record is named'
     .toMatchObject([{ entries: [{ weightKg: 40 }, { weightKg: 40 }] }]);
 });
 
-test('a superset alternates by itself', async ({ api, openApp }) => {
+test('a superset alternates by itself', async ({ openRepeat }) => {
   const day = findDay(
     ([a, b, c]) => a.reps && b?.reps && a.group && a.group === b.group && a.group !== c?.group,
   );
-  const member = await api.account();
-  await liftedBefore(member, day);
-  const page = await openApp(member, sessionPath(day));
+  const { page } = await openRepeat({ day });
   for (const [at, set] of [
     [0, 1],
     [1, 1],
@@ -133,14 +131,13 @@ test('a superset alternates by itself', async ({ api, openApp }) => {
   }
 });
 
-test('a day of cardio alone counts down and logs itself', async ({ api, openApp }) => {
+test('a day of cardio alone counts down and logs itself', async ({ openFirst }) => {
   const day = findDay(
     (work) =>
       work.length === 1 && work[0].sets === 1 && work[0].durationSec && loadOf(work[0]) === 'none',
   );
   const { durationSec } = day.work[0];
-  const member = await api.account();
-  const page = await openApp(member, sessionPath(day));
+  const { member, page } = await openFirst(day);
   await button(page, /^Start \d+:\d\d$/).click();
   await expect(button(page, 'Stop and log')).toBeVisible();
   await expectAccessible(page);
@@ -151,16 +148,10 @@ test('a day of cardio alone counts down and logs itself', async ({ api, openApp 
 });
 
 test('starting another day asks about the unfinished one, and can save it first', async ({
-  api,
-  openApp,
+  openRepeat,
 }) => {
-  const [member, day, other] = [
-    await api.account(),
-    barbellDay(),
-    findDay((work) => work.length === 1),
-  ];
-  await liftedBefore(member, day);
-  const page = await openApp(member, sessionPath(day));
+  const { member, day, page } = await openRepeat();
+  const other = findDay((work) => work.length === 1);
   await button(page, 'Log set 1').click();
   await expect(tick(page, 1)).toBeChecked();
   await page.goto(sessionPath(other));

@@ -22,11 +22,9 @@ const storedWeights = async (member) =>
   (await storedLogs(member))[0]?.entries.map(({ weightKg }) => weightKg);
 
 test('Numbers as typed: a decimal comma, spaces and zero are read, and 500,5 names the limit', async ({
-  api,
-  openApp,
+  openFirst,
 }) => {
-  const member = await api.account();
-  const page = await openApp(member, sessionPath(barbellDay()));
+  const { member, page } = await openFirst();
   await button(page, 'Add set').click();
   for (const [index, text] of ['62,5', ' 62.5 ', '0', '500,5'].entries()) {
     await weightField(page, index + 1).click();
@@ -184,9 +182,8 @@ test('Keyboard: on a small phone, the last weight field and "Complete" are both 
   await completeEarly(page);
 });
 
-test('Large text: at 320 wide and 200 %, 187.5 kg × 12 can be read', async ({ api, openApp }) => {
-  const [member, day] = [await api.account(), barbellDay()];
-  const page = await openApp(member, sessionPath(day), SMALL_PHONE);
+test('Large text: at 320 wide and 200 %, 187.5 kg × 12 can be read', async ({ openFirst }) => {
+  const { page } = await openFirst(barbellDay(), SMALL_PHONE);
   const fields = [weightField(page, 1), page.getByLabel('Set 1 reps')];
   await fields[0].fill('187.5');
   await fields[1].fill('12');

@@ -5,6 +5,7 @@ import type { Program } from '@gym/domain/contracts/programs';
 import type { SessionLog } from '@gym/domain/contracts/sessionLogs';
 import type { Page } from '@playwright/test';
 import type { Account, StandInApi } from './api';
+import { test as base } from './test';
 
 /** A Wednesday. */
 const NOW = '2027-01-13T12:00:00Z';
@@ -13,7 +14,7 @@ export const squats = (weightKg = 60, sets = 3) => [
   { exercise: 'Back Squat', sets, reps: 8, weightKg },
 ];
 
-export async function aLifter(api: StandInApi) {
+async function aLifter(api: StandInApi, openApp) {
   await api.setClock(NOW);
   const account = await api.account();
   const [program] = (await account.get<ListPage<Program>>('/programs')).items;
@@ -27,15 +28,22 @@ export async function aLifter(api: StandInApi) {
   });
   const log = (more = {}) => account.post<SessionLog>('/session-logs', draft(more));
   const stored = (id: string) => account.get<SessionLog>(`/session-logs/${id}`);
-  return Object.assign(account, { draft, log, stored });
+
+  async function open(path = '/history'): Promise<Page> {
+    const page = await openApp(account, '/media/manifest.json', { timezoneId: 'Europe/Paris' });
+    await page.clock.setSystemTime(NOW);
+    await page.goto(path);
+    return page;
+  }
+  return Object.assign(account, { draft, log, stored, open });
 }
 
-export async function openInParis(openApp, account: Account, path: string): Promise<Page> {
-  const page: Page = await openApp(account, '/media/manifest.json', { timezoneId: 'Europe/Paris' });
-  await page.clock.setSystemTime(NOW);
-  await page.goto(path);
-  return page;
-}
+export const test = base.extend<{
+  /** A member who follows a program, and whose phone is in Paris. */
+  sam: Awaited<ReturnType<typeof aLifter>>;
+}>({
+  sam: async ({ api, openApp }, use) => use(await aLifter(api, openApp)),
+});
 
 /** Puts logs where the outbox keeps them, as if the app had been closed before sending them. */
 export async function queue(page: Page, { user }: Account, logs: { id: string }[]) {

@@ -80,12 +80,19 @@ type Repeat = Parameters<typeof liftedBefore>[2] & { day?: Day; screen?: Browser
 export const test = base.extend<{
   /** A new member opens a day that they have done before: the barbell day, unless given. */
   openRepeat(repeat?: Repeat): Promise<{ member: Account; day: Day; page: Screen }>;
+  /** A new member opens a day with nothing behind it: the barbell day, unless given. */
+  openFirst(day?: Day, screen?: BrowserContextOptions): Promise<{ member: Account; page: Screen }>;
 }>({
   openRepeat: ({ api, openApp }, use) =>
     use(async ({ day = barbellDay(), screen, ...last } = {}) => {
       const member = await api.account();
       await liftedBefore(member, day, last);
       return { member, day, page: await openApp(member, sessionPath(day), screen) };
+    }),
+  openFirst: ({ api, openApp }, use) =>
+    use(async (day = barbellDay(), screen) => {
+      const member = await api.account();
+      return { member, page: await openApp(member, sessionPath(day), screen) };
     }),
 });
 
