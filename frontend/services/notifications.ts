@@ -42,6 +42,7 @@ async function setUp(): Promise<Library | undefined> {
   return library;
 }
 
+let asked = false;
 let loading: Promise<Library | undefined> | undefined;
 const load = (): Promise<Library | undefined> => (loading ??= setUp());
 
@@ -62,12 +63,15 @@ export const notifications = {
     return (await (await load())?.getPermissionsAsync())?.granted ?? false;
   },
 
-  /** Shows the system's question only if the member has never answered it. */
+  /** Shows the system's question where it still allows one, and at most once a launch. */
   async askPermission(): Promise<boolean> {
     const library = await load();
     if (!library) return false;
-    const { status, granted } = await library.getPermissionsAsync();
-    return status === 'undetermined' ? (await library.requestPermissionsAsync()).granted : granted;
+    // Not `status`: from Android 13 it says "denied" before the member has been asked.
+    const { granted, canAskAgain } = await library.getPermissionsAsync();
+    if (granted || !canAskAgain || asked) return granted;
+    asked = true;
+    return (await library.requestPermissionsAsync()).granted;
   },
 
   show: (notice: Notice): Promise<void> =>
