@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { fieldsOf, TypedExercise } from './typedExercise';
 
 const typed = (changes) =>
@@ -26,4 +27,11 @@ test.each([
   expect(typed(changes).error?.issues).toMatchObject([
     { path: [field], message: expect.stringMatching(cause) },
   ]);
+});
+
+test('the form is told how to write a rest', async () => {
+  const fields = { ...fieldsOf(), name: 'Sled push', restSec: 'short' };
+  const options = { fields: {}, shouldUseNativeValidation: false };
+  const { errors } = await zodResolver(TypedExercise)(fields, undefined, options);
+  expect(errors).toMatchObject({ restSec: { message: expect.stringMatching(/such as 1:30/) } });
 });

@@ -6,15 +6,11 @@ import { z } from 'zod';
 
 const blankIsNone = z.string().transform((text) => text.trim() || undefined);
 
-const NoRest = z
+// Not a union: a form would show the first branch's message, not the union's.
+const TypedRest = z
   .string()
-  .transform((text) => text.replace(/[0:]/g, ''))
-  .pipe(z.literal(''))
-  .transform(() => 0);
-const TypedRest = z.union(
-  [NoRest, TypedDuration],
-  'Enter seconds, or minutes and seconds such as 1:30',
-);
+  .transform((text) => (/^[0:]+$/.test(text) ? undefined : text))
+  .pipe(TypedDuration.default(0));
 
 const Fields = z.object({
   name: z.string(),
