@@ -28,7 +28,7 @@ export function NewsForm(): ReactNode {
   });
   const { control, setValue } = form;
   const [imageUrl, network = false] = useWatch({ control, name: ['imageUrl', 'network'] });
-  const upload = useUpload('newsImage', (url) => setValue('imageUrl', url));
+  const upload = useUpload('newsImage', (url) => setValue('imageUrl', url, { shouldDirty: true }));
   const allowLeaving = useDiscardQuestion(form.formState.isDirty);
   const { submit, busy, problem } = useSubmit(form, async (item) => {
     await post.mutateAsync(item);
@@ -59,7 +59,7 @@ export function NewsForm(): ReactNode {
           noun="picture"
           upload={upload}
           url={imageUrl}
-          onRemove={() => setValue('imageUrl', null)}
+          onRemove={() => setValue('imageUrl', null, { shouldDirty: true })}
         />
       </Card>
       {canPostNetworkNews && (
