@@ -12,6 +12,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCallOff } from '@/hooks/useCallOff';
 import { useOnline } from '@/hooks/useOnline';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useSessionClock } from '@/hooks/useSessionClock';
 import { useSessionChange, type TimedSession } from '@/queries/liveSessions';
 import { useUser } from '@/stores/account';
@@ -52,11 +53,12 @@ export function SessionCard({ session }: { session: TimedSession }): ReactNode {
   const isCoach = useUser().id === session.coachId;
   const now = useSessionClock(session);
   const open = useOnline() && joinWindow(session, now) === 'open';
+  const roomy = useRoomFor(350);
   const day = dayFromNow(dateIn(phoneZone(), startAt), dateIn(phoneZone(), now));
   return (
     <Card role="group" aria-label={title}>
       <Stack row>
-        <IconTile icon={Video} accent={clipUrl ? 'purple' : 'primary'} />
+        {roomy && <IconTile icon={Video} accent={clipUrl ? 'purple' : 'primary'} />}
         <Stack grow gap={0}>
           <Text variant="row">{title}</Text>
           <Text variant="caption" tone="secondary">
@@ -70,8 +72,8 @@ export function SessionCard({ session }: { session: TimedSession }): ReactNode {
         <Tag icon={Calendar} label={`${day}, ${formatDate(startAt, 'time')}`} />
         <Tag icon={Clock} label={`${durationMin} min`} />
       </Stack>
-      <Stack row wrap gap="sm" justify="space-between">
-        <Text variant="label" tone={open ? 'success' : 'secondary'}>
+      <Stack row wrap gap="sm" justify="flex-end">
+        <Text variant="label" tone={open ? 'success' : 'secondary'} style={{ flexGrow: 1 }}>
           {stateOf(session, now)}
         </Text>
         {isCoach ? (

@@ -4,12 +4,14 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import type { Glyph } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { space } from '@/constants/theme';
 import { useCallOff } from '@/hooks/useCallOff';
 import { useLiveCall } from '@/hooks/useLiveCall';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import type { TimedSession } from '@/queries/liveSessions';
 import type { CallState } from '@/services/live/LiveCall';
 import { Outcome } from './Outcome';
@@ -20,8 +22,8 @@ function refusalIn({ microphoneRefused, cameraRefused }: CallState): string | un
   if (cameraRefused) return 'Your camera is not available. To be seen, allow it in your settings.';
 }
 
-function EndButton({ session }: { session: TimedSession }): ReactNode {
-  return <Button kind="danger" icon={PhoneOff} {...useCallOff(session)} />;
+function EndButton({ session, icon }: { session: TimedSession; icon?: Glyph }): ReactNode {
+  return <Button kind="danger" icon={icon} {...useCallOff(session)} />;
 }
 
 interface Props {
@@ -33,6 +35,8 @@ interface Props {
 
 export function Call({ session, isCoach, header, onLeave }: Props): ReactNode {
   const call = useLiveCall(session);
+  // Without their icons the buttons still share a line, which leaves the height to the video.
+  const icons = useRoomFor(350) ? { camera: call.camera ? VideoOff : Video, hangUp: PhoneOff } : {};
   if (call.failure) {
     return (
       <Screen header={header}>
@@ -48,15 +52,15 @@ export function Call({ session, isCoach, header, onLeave }: Props): ReactNode {
         <Stack row wrap>
           <Button
             kind="secondary"
-            icon={call.camera ? VideoOff : Video}
+            icon={icons.camera}
             label={call.camera ? 'Turn camera off' : 'Turn camera on'}
             onPress={call.toggleCamera}
             style={styles.wide}
           />
           {isCoach ? (
-            <EndButton session={session} />
+            <EndButton session={session} icon={icons.hangUp} />
           ) : (
-            <Button kind="danger" icon={PhoneOff} label="Leave" onPress={onLeave} />
+            <Button kind="danger" icon={icons.hangUp} label="Leave" onPress={onLeave} />
           )}
         </Stack>
       }

@@ -7,14 +7,16 @@ import { MembersOnly } from '@/components/club/MembersOnly';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { PageHeader } from '@/components/ui/Headers';
 import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useOnline } from '@/hooks/useOnline';
 import { useSessionClock } from '@/hooks/useSessionClock';
 import { useLiveSession, type TimedSession } from '@/queries/liveSessions';
 import { webRtc } from '@/services/live/webRtc';
 import { useUser } from '@/stores/account';
 import { useCallEntry } from '@/stores/callEntry';
 import { toastError } from '@/stores/toasts';
-import { Refusal } from '@/utils/errors';
+import { OFFLINE_MESSAGE, Refusal } from '@/utils/errors';
 import { goBack } from '@/utils/navigation';
 import { onServer } from '@/utils/serverAddress';
 import { SessionCard } from '../SessionCard';
@@ -35,6 +37,16 @@ function BrowserOffer({ id }: { id: string }): ReactNode {
   );
 }
 
+function Invitation({ session }: { session: TimedSession }): ReactNode {
+  const online = useOnline();
+  return (
+    <>
+      {!online && <Notice accent="warning" message={OFFLINE_MESSAGE} />}
+      <SessionCard session={session} />
+    </>
+  );
+}
+
 function Doorway({ session, removed }: { session: TimedSession; removed: boolean }): ReactNode {
   const isCoach = useUser().id === session.coachId;
   const entered = useCallEntry((entry) => entry.sessionId === session.id);
@@ -45,7 +57,7 @@ function Doorway({ session, removed }: { session: TimedSession; removed: boolean
 
   let page: ReactNode;
   if (removed || window === 'closed') page = <Outcome failure="ended" onPress={leave} />;
-  else if (!entered) page = <SessionCard session={session} />;
+  else if (!entered) page = <Invitation session={session} />;
   else if (!session.clipUrl && !webRtc.available()) page = <BrowserOffer id={session.id} />;
   else return <Call session={session} isCoach={isCoach} header={header} onLeave={leave} />;
   return <Screen header={header}>{page}</Screen>;

@@ -66,5 +66,11 @@ export function Stage({ call, isCoach }: { call: CallState; isCoach: boolean }):
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  stage: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    margin: -space.xs,
+  },
 });

@@ -9,6 +9,9 @@ import { colors, radius, space } from '@/constants/theme';
 
 export type TileSize = Pick<ViewStyle, 'width' | 'height'>;
 
+/** A tile does not grow with its words. */
+const LARGEST_TEXT = 1.2;
+
 export function Tile({
   name,
   size,
@@ -20,11 +23,16 @@ export function Tile({
 }): ReactNode {
   return (
     <View role="group" aria-label={name} style={[styles.cell, size]}>
-      <Stack grow align="center" justify="center" style={styles.tile}>
+      <Stack grow align="center" justify="center" style={[styles.tile, !!name && styles.named]}>
         {children}
         {!!name && (
           <View style={styles.nameLine}>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={styles.name}
+            >
               {name}
             </Text>
           </View>
@@ -37,11 +45,15 @@ export function Tile({
 /** In place of a picture: the camera is off, or something is being waited for. */
 export function NoPicture({ waitingFor }: { waitingFor?: string }): ReactNode {
   return (
-    <Stack role="status" gap="sm" align="center" style={styles.note}>
+    <Stack role="status" row wrap gap="sm" justify="center" style={styles.note}>
       <View aria-hidden>
-        {waitingFor ? <ActivityIndicator /> : <Icon icon={VideoOff} tone="secondary" size={24} />}
+        {waitingFor ? (
+          <ActivityIndicator size={18} />
+        ) : (
+          <Icon icon={VideoOff} tone="secondary" size={18} />
+        )}
       </View>
-      <Text variant="label" tone="secondary" centred>
+      <Text variant="label" tone="secondary" centred maxFontSizeMultiplier={LARGEST_TEXT}>
         {waitingFor ?? 'Camera off'}
       </Text>
     </Stack>
@@ -51,12 +63,14 @@ export function NoPicture({ waitingFor }: { waitingFor?: string }): ReactNode {
 const styles = StyleSheet.create({
   cell: { padding: space.xs },
   tile: { backgroundColor: colors.card, borderRadius: radius.card, overflow: 'hidden' },
-  note: { paddingHorizontal: space.md },
+  // Keeps a note clear of the name. A picture fills the tile all the same.
+  named: { paddingBottom: space.xl },
+  note: { paddingHorizontal: space.sm },
   nameLine: {
     position: 'absolute',
-    left: space.gap,
-    right: space.gap,
-    bottom: space.gap,
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
     flexDirection: 'row',
   },
   name: {
