@@ -1,3 +1,8 @@
+/** An e-mail address that wraps before its "@", not in the middle of a word. Not for copying. */
+export function wrappable(address: string): string {
+  return address.replace('@', '\u200B@');
+}
+
 /** "1 week", "8 weeks". */
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;

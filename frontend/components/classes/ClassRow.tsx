@@ -1,7 +1,7 @@
 import type { GroupClass } from '@gym/domain/contracts/classes';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { surfaces } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
@@ -23,9 +23,11 @@ interface Props {
 
 export function ClassRow({ groupClass, zone, standing, action, onPress }: Props): ReactNode {
   const { name, coachName, room, startAt, durationMin } = groupClass;
+  // The button drops to a line of its own before the words get too narrow.
+  const flexBasis = 190 * useWindowDimensions().fontScale;
   return (
     <Stack row wrap gap="sm" justify="flex-end" style={[surfaces.row, styles.row]}>
-      <Tappable onPress={onPress} style={styles.target}>
+      <Tappable onPress={onPress} style={[styles.target, { flexBasis }]}>
         <Stack gap={0} justify="center" style={styles.time}>
           <Text variant="row" maxFontSizeMultiplier={1.3}>
             {formatDate(startAt, 'time', zone)}
@@ -52,10 +54,9 @@ export function ClassRow({ groupClass, zone, standing, action, onPress }: Props)
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14, paddingRight: space.gap },
-  // The button drops to a line of its own before the words get too narrow.
   target: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gap,

@@ -5,12 +5,13 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { MembersOnly } from '@/components/club/MembersOnly';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { TabHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useTimetable } from '@/queries/classes';
 import { useHomeClub } from '@/queries/club';
 import { dayName } from '@/utils/classWords';
@@ -19,11 +20,13 @@ import { BookableRow } from './BookableRow';
 import { ClassesByDay } from './ClassesByDay';
 
 const NO_CLUB_NAME = 'Your club';
+const MY_BOOKINGS = { icon: Ticket, label: 'My bookings', onPress: () => router.push('/bookings') };
 
 function ClubTimetable(): ReactNode {
   const { name = NO_CLUB_NAME, timeZone: zone = 'UTC' } = useHomeClub().data ?? {};
   const timetable = useTimetable();
   const now = useNow(60_000);
+  const roomy = useRoomFor(375);
   const [chosen, choose] = useState<string>();
   const dates = [...new Set(timetable.data?.map(({ startAt }) => dateIn(zone, startAt)))];
   // A chosen day drops off once its last class has started.
@@ -41,13 +44,11 @@ function ClubTimetable(): ReactNode {
             eyebrow={name}
             title="Classes"
             action={
-              <Button
-                compact
-                kind="secondary"
-                icon={Ticket}
-                label="My bookings"
-                onPress={() => router.push('/bookings')}
-              />
+              roomy ? (
+                <Button compact kind="secondary" {...MY_BOOKINGS} />
+              ) : (
+                <IconButton {...MY_BOOKINGS} />
+              )
             }
           />
           {dates.length > 1 && (

@@ -17,18 +17,29 @@ import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { toast } from '@/stores/toasts';
 import { hoursOn, mapLink, phoneLink } from '@/utils/clubContacts';
 import { WEEKDAY_NAMES } from '@/utils/dates';
+import { wrappable } from '@/utils/words';
 
 interface LineProps extends TappableProps {
   icon: Glyph;
   label: string;
   value: string;
+  /** In place of the value, on screen only. */
+  shown?: string;
   hint?: Glyph;
 }
 
-function Line({ icon, label, value, hint = ArrowUpRight, ...target }: LineProps): ReactNode {
+function Line({
+  icon,
+  label,
+  value,
+  shown = value,
+  hint = ArrowUpRight,
+  ...target
+}: LineProps): ReactNode {
   return (
     <Tappable aria-label={`${label}: ${value}`} {...target} style={styles.line}>
       <Icon icon={icon} tone="primary" />
@@ -36,7 +47,7 @@ function Line({ icon, label, value, hint = ArrowUpRight, ...target }: LineProps)
         <Text variant="caption" tone="secondary">
           {label}
         </Text>
-        <Text>{value}</Text>
+        <Text>{shown}</Text>
       </Stack>
       <Icon icon={hint} tone="secondary" size={18} />
     </Tappable>
@@ -49,6 +60,7 @@ function open(url: string): void {
 
 export function ClubCard({ club }: { club: Club }): ReactNode {
   const [weekShown, setWeekShown] = useState(false);
+  const roomy = useRoomFor(375);
   const today = weekdayOf(dateIn(club.timeZone, useNow(60_000)));
   return (
     <Card gap={0} style={styles.card}>
@@ -61,7 +73,7 @@ export function ClubCard({ club }: { club: Club }): ReactNode {
         onPress={() => setWeekShown(!weekShown)}
       />
       {weekShown && (
-        <Stack gap="xs" style={styles.week}>
+        <Stack gap="xs" style={[styles.week, roomy && styles.indented]}>
           {WEEKDAYS.map((day) => (
             <Stack key={day} row justify="space-between" accessible>
               <Text tone={day === today ? 'primary' : 'soft'}>{WEEKDAY_NAMES[day]}</Text>
@@ -76,6 +88,7 @@ export function ClubCard({ club }: { club: Club }): ReactNode {
         icon={Mail}
         label="E-mail"
         value={club.email}
+        shown={roomy ? club.email : wrappable(club.email)}
         onPress={() => open(`mailto:${club.email}`)}
       />
     </Card>
@@ -85,5 +98,6 @@ export function ClubCard({ club }: { club: Club }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: space.gap },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  week: { paddingLeft: space.gutter + space.md, paddingBottom: space.sm },
+  week: { paddingBottom: space.sm },
+  indented: { paddingLeft: space.gutter + space.md },
 });

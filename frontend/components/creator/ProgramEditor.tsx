@@ -52,7 +52,7 @@ function Form({
             />
             <Button
               {...waiting}
-              label={published ? 'Save changes' : 'Publish'}
+              label={published ? 'Save' : 'Publish'}
               busy={busy}
               onPress={() => save(true)}
             />

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { NEW_PROGRAM, useOwnPrograms } from '@/queries/authoring';
 import { counted, dotted } from '@/utils/words';
 
@@ -20,15 +21,19 @@ const edit = (id: string): void => router.push(`/creator/programs/${id}`);
 
 function OwnProgramRow({ program }: { program: Program }): ReactNode {
   const { id, title, followerCount, weeks, published } = program;
+  // Where the title needs the room, only a draft is marked.
+  const marked = useRoomFor(375) || !published;
   return (
     <Row
       title={title}
       detail={dotted(counted(followerCount, 'follower'), counted(weeks, 'week'))}
       trailing={
-        <Badge
-          label={published ? 'Published' : 'Draft'}
-          accent={published ? 'success' : 'secondary'}
-        />
+        marked && (
+          <Badge
+            label={published ? 'Published' : 'Draft'}
+            accent={published ? 'success' : 'secondary'}
+          />
+        )
       }
       onPress={() => edit(id)}
     />

@@ -21,6 +21,9 @@ import { useUser } from '@/stores/account';
 import { Avatar } from './Avatar';
 import { MembershipCard } from './MembershipCard';
 
+/** In letters. A longer name is set smaller, so that it shows whole. */
+const LONG_NAME = 12;
+
 const CLUB: PageLink[] = [
   { href: '/visits', title: 'Visits', detail: 'When you came in', icon: DoorOpen },
   {
@@ -100,7 +103,11 @@ export function MemberArea(): ReactNode {
             <Text variant="eyebrow" tone="secondary">
               Member area
             </Text>
-            <Text variant="title" role="heading" numberOfLines={1}>
+            <Text
+              variant={displayName.length > LONG_NAME ? 'section' : 'title'}
+              role="heading"
+              numberOfLines={2}
+            >
               {displayName}
             </Text>
           </Stack>

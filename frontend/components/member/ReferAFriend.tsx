@@ -19,6 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useNoteInvitation, useReferrals } from '@/queries/club';
 import { shareText } from '@/services/share';
 import { useUser } from '@/stores/account';
@@ -28,7 +29,7 @@ import { SERVER_URL } from '@/utils/serverAddress';
 import { Avatar } from './Avatar';
 
 const header = <PageHeader title="Refer a friend" fallback="/member" />;
-const half = { flexGrow: 1, flexBasis: 120 };
+const half = { flexGrow: 1, flexBasis: 110 };
 
 function CodeCard(): ReactNode {
   const { referralCode } = useUser();
@@ -80,12 +81,16 @@ function ReferralRow({
 }: {
   referral: Referral;
 }): ReactNode {
+  const roomy = useRoomFor(350);
   const joined = status === 'joined';
+  const emblem = inviteeName ? (
+    <Avatar name={inviteeName} />
+  ) : (
+    <IconTile icon={Send} accent="warning" />
+  );
   return (
     <Row
-      icon={Send}
-      accent="warning"
-      leading={inviteeName ? <Avatar name={inviteeName} /> : undefined}
+      leading={roomy && emblem}
       title={inviteeName ?? 'Invitation'}
       detail={formatDate(createdAt, 'date')}
       trailing={

@@ -12,6 +12,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useRequestCode, useSetPassword } from '@/queries/account';
 import { useUser } from '@/stores/account';
 import { toast } from '@/stores/toasts';
+import { wrappable } from '@/utils/words';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { email } = useUser();
@@ -47,8 +48,8 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
         footer={<Button label="Send me a code" {...sendCode} />}
       >
         <Text tone="soft">
-          To be sure it is you, we send a code to {email}. Saving a password signs out your other
-          devices.
+          To be sure it is you, we send a code to {wrappable(email)}. Saving a password signs out
+          your other devices.
         </Text>
         <Notice message={requestCode.error?.message} />
       </Sheet>
@@ -61,7 +62,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       footer={<Button label="Save password" busy={busy} onPress={submit} />}
     >
       <Text tone="soft">
-        Enter the {codesSent > 1 ? 'new' : 'six-digit'} code sent to {email}.
+        Enter the {codesSent > 1 ? 'new' : 'six-digit'} code sent to {wrappable(email)}.
       </Text>
       <CodeBoxes key={codesSent} onChange={(code) => form.setValue('code', code)} />
       <Notice message={form.formState.errors.code?.message} />

@@ -13,6 +13,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useUpdateProfile } from '@/queries/account';
 import { useUser } from '@/stores/account';
+import { wrappable } from '@/utils/words';
 import { DeleteAccountRow, ExportRow } from './DataRows';
 import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
@@ -68,7 +69,7 @@ export function Settings(): ReactNode {
       <Stack gap="sm">
         <SignOutButton />
         <Text variant="caption" tone="secondary" centred>
-          Signed in as {email}
+          Signed in as {wrappable(email)}
         </Text>
       </Stack>
       {editing === 'name' && <NameSheet onClose={close} />}

@@ -11,6 +11,7 @@ import { PageHeader } from '@/components/ui/Headers';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { useRoomFor } from '@/hooks/useRoomFor';
 import { useMemberships, useReleaseMembership } from '@/queries/staff';
 import { confirm } from '@/stores/confirmations';
 import { toast } from '@/stores/toasts';
@@ -28,6 +29,7 @@ const NO_MATCH = {
 
 export function Memberships(): ReactNode {
   const [typed, setTyped] = useState('');
+  const roomy = useRoomFor(375);
   const release = useReleaseMembership();
 
   async function askToRelease({ id, membershipNo, displayName }: Membership): Promise<void> {
@@ -76,7 +78,7 @@ export function Memberships(): ReactNode {
           const { id, membershipNo, dob, userId, displayName } = membership;
           return (
             <Row
-              icon={IdCard}
+              icon={roomy ? IdCard : undefined}
               accent={userId ? 'success' : 'secondary'}
               title={membershipNo}
               detail={`${displayName ?? 'Not linked'}\nBorn ${formatDate(dob, 'date')}`}
