@@ -10,7 +10,7 @@ import {
 } from './support/liveCalls';
 import { expect, expectAccessible, test } from './support/test';
 
-test.use({ launchOptions: askingChromium() });
+test.use({ launchOptions: askingChromium(), serviceWorkers: 'block' });
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const ownTile = (page) => page.getByRole('group', { name: 'You', exact: true });
@@ -44,9 +44,9 @@ test('acceptance check 10: with the camera denied, a member joins a real call an
   api,
   openApp,
 }) => {
-  const { coach, title, coachName } = await sessionIn(5, api);
+  const { coach, id, title, coachName } = await sessionIn(5, api);
   const member = await api.account({ linked: true });
-  const phone = await openApp(member, '/live', CAMERA_DENIED);
+  const phone = await openApp(member, `/live/${id}`, CAMERA_DENIED);
   await buttonOn(phone, title, 'Join').click();
   await expect(phone.getByText('Waiting for the coach')).toBeVisible();
 
@@ -70,7 +70,7 @@ test('acceptance check 10: with the camera denied, a member joins a real call an
   }
 });
 
-test('the coach sees a camera go off and on, a dropped socket rejoins, and leaving frees the devices', async ({
+test('the coach sees a camera go off and on, a dropped socket rejoins, leaving frees the devices, and a page with none still joins', async ({
   api,
   openApp,
 }) => {
@@ -100,21 +100,11 @@ test('the coach sees a camera go off and on, a dropped socket rejoins, and leavi
   await button(phone, 'Leave').click();
   await expect(studio.getByText('Waiting for members')).toBeVisible();
   expect(await devicesInUse()).toEqual([]);
-});
 
-test('a page with no camera or microphone at all, as on plain http, still joins', async ({
-  api,
-  openApp,
-}) => {
-  const { coach, id, title, coachName } = await sessionIn(5, api);
-  const studio = await openApp(coach, '/creator/live', ALLOWED);
-  await buttonOn(studio, title, 'Start').click();
-  const phone = await openApp(await api.account({ linked: true }), `/live/${id}`);
+  // As on plain http.
   await phone.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'mediaDevices'));
-
   await buttonOn(phone, title, 'Join').click();
-
-  await expectAdvancingFrames(phone.getByLabel(`${coachName}'s video`));
+  await expectAdvancingFrames(coachVideo);
   await expect(phone.getByText('Nobody can hear you')).toBeVisible();
   await expect(ownTile(phone)).toContainText('Camera off');
 });
@@ -124,11 +114,9 @@ test('Join turns active ten minutes before the start, with no word from the serv
   openApp,
 }) => {
   const { title } = await sessionIn(14, api);
-  const page = await openApp(await api.account({ linked: true }), '/live', {
-    serviceWorkers: 'block',
-  });
+  const page = await openApp(await api.account({ linked: true }), 'about:blank');
   await page.clock.install();
-  await page.reload();
+  await page.goto('/live');
   await expect(buttonOn(page, title, 'Join')).toBeDisabled();
   await page.route('**/api/live-sessions*', () => undefined);
 
@@ -144,12 +132,15 @@ test('a failed join offers a retry, and losing the connection says so', async ({
   goOnline,
 }) => {
   const { title } = await sessionIn(5, api);
-  const page = await openApp(await api.account({ linked: true }), '/live', ALLOWED);
+  const page = await openApp(await api.account({ linked: true }), 'about:blank', {
+    ...ALLOWED,
+    serviceWorkers: 'allow',
+  });
   let reachable = false;
   await page.routeWebSocket(/socket\.io/, (socket) =>
     reachable ? socket.connectToServer() : answerAsInAnOutage(socket),
   );
-  await page.reload();
+  await page.goto('/live');
   const { devicesInUse } = await watchCall(page);
 
   await buttonOn(page, title, 'Join').click();
@@ -208,8 +199,9 @@ test('a coach schedules a session in their own time zone, then cancels it', asyn
 
 test('a guest is asked to link a membership', async ({ api, openApp }) => {
   const { id } = await sessionIn(5, api);
+  const page = await openApp(await api.account(), 'about:blank');
   for (const path of ['/live', `/live/${id}`]) {
-    const page = await openApp(await api.account(), path);
+    await page.goto(path);
     await expect(button(page, 'Link membership')).toBeVisible();
     await expectAccessible(page);
   }

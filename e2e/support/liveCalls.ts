@@ -5,8 +5,10 @@ import type { StandInApi } from './api';
 /** Without the switch that says yes to everything, Chromium refuses what a context was not granted. */
 export function askingChromium() {
   const { args = [], ...options } = chromiumOptions();
-  const asking = args.filter((arg) => arg !== '--use-fake-ui-for-media-stream');
-  return { ...options, args: [...asking, '--deny-permission-prompts'] };
+  const asking = args.filter((arg) => !arg.startsWith('--use-fake-'));
+  // Half the fake camera's usual frames, so half the encoding.
+  const camera = '--use-fake-device-for-media-stream=fps=10';
+  return { ...options, args: [...asking, camera, '--deny-permission-prompts'] };
 }
 
 export const ALLOWED = { permissions: ['camera', 'microphone'] };
