@@ -43,6 +43,7 @@ test('a creator publishes a program with a video; a member follows it and keeps 
   await expect(desk.getByLabel('Title', { exact: true })).toHaveValue('Défi Push-Up Starter');
   await button(dayCard(desk, 2), 'Add an exercise').click();
   await desk.getByLabel('Exercise', { exact: true }).fill('glute bridge');
+  await expectAccessible(desk);
   await desk.getByRole('button', { name: /^glute bridge$/i }).click();
   await button(desk, 'Add').click();
   await button(desk, 'Copy this week to the others').click();

@@ -56,6 +56,7 @@ test('the name, the unit and a password are saved', async ({
   await expectAccessible(page);
 
   await press(page, /^Set a password/);
+  await expectAccessible(page);
   await press(page, 'Send me a code');
   await fillIn(page, { 'New password': 'correct horse' });
   const code = await api.mailCode(email);
