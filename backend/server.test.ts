@@ -16,7 +16,7 @@ async function wireToDatabase() {
   let cut = false;
   const relay = createServer((near) => {
     const far = connect(databasePort, '127.0.0.1');
-    for (const socket of [near, far]) socket.on('error', () => socket.destroy());
+    for (const socket of [near, far]) socket.unref().on('error', () => socket.destroy());
     sockets.push(near, far);
     if (!cut) near.pipe(far).pipe(near);
   });
