@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions, PHONE_SCREEN } from './scripts/support/chromium';
+import { lightChromiumOptions, PHONE_SCREEN } from './scripts/support/chromium';
 
 // Scratch specs run only when named. Workers inherit the answer, as they get no arguments.
 if (process.argv.some((argument) => argument.includes('scratch'))) process.env.E2E_SCRATCH = '1';
@@ -16,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_SCREEN,
-    launchOptions: chromiumOptions(),
+    launchOptions: lightChromiumOptions(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

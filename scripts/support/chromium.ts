@@ -3,14 +3,7 @@ import { chromium, type BrowserContextOptions, type LaunchOptions } from '@playw
 import which from 'which';
 import { runTool } from './tools';
 
-// The headless shell comes first: with no window to draw, it needs a quarter less processor time.
-const NAMES_ON_PATH = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'google-chrome-stable',
-];
+const NAMES_ON_PATH = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 const QUIET_NETWORK = [
   '--disable-background-networking',
@@ -42,6 +35,13 @@ export function chromiumOptions(): LaunchOptions {
     executablePath: chromiumPath(),
     args: ['--disable-gpu', ...QUIET_NETWORK, ...FAKE_CAMERA],
   };
+}
+
+/** The headless shell, if installed, needs a quarter less time. It cannot grant a camera by page. */
+export function lightChromiumOptions(): LaunchOptions {
+  const shell = which.sync('chromium-headless-shell', { nothrow: true });
+  const executablePath = process.env.CHROMIUM_PATH || shell || chromiumPath();
+  return { ...chromiumOptions(), executablePath };
 }
 
 /** Falls back on Playwright's own download when the system has no Chromium. */
