@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { User } from '@gym/domain/contracts/account';
 import type { newsApi } from '@gym/domain/contracts/news';
 import type { QueryFilter } from 'mongoose';
@@ -21,9 +22,11 @@ export const showNews: Handler<Api, 'GET /news/:id'> = async ({ user, params }) 
     found(await NewsItem.findOne({ _id: params.id, ...readableBy(user) }).lean(), 'News item'),
   );
 
-export const postNews: ClubHandler<Api, 'POST /news'> = async ({ user, body, now }) => {
-  const { network, imageUrl = null, ...words } = body;
+export const postNews: ClubHandler<Api, 'POST /news'> = async ({ user, body, now, res }) => {
+  const { id: _id = randomUUID(), network, imageUrl = null, ...words } = body;
   if (network && !user.canPostNetworkNews) throw forbidden('You can post for your own club only');
   const clubId = network ? null : user.homeClubId;
-  return toResource(await publishNews({ ...words, imageUrl, clubId, publishedAt: now }));
+  const { row, isNew } = await publishNews({ _id, ...words, imageUrl, clubId, publishedAt: now });
+  if (!isNew) res.status(200);
+  return toResource(row);
 };

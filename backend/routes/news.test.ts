@@ -1,3 +1,4 @@
+import { Push } from '../models/Push';
 import { testApi } from '../testing/testApi';
 
 const api = testApi();
@@ -16,6 +17,19 @@ test('a member reads network and home-club news in one list; a guest, the networ
   expect((await titlesFor(member)).slice(0, 2)).toEqual(['North only', 'Everywhere']);
   expect((await titlesFor(await api.account()))[0]).toBe('Everywhere');
   await member.get(`/news/${south.id}`).expect(404);
+});
+
+test('a retry after a lost reply posts and notifies once, and one with other words is refused', async () => {
+  const staff = await api.account({ role: 'staff', clubId: 'east' });
+  const post = { id: 'pool-news', title: 'Pool closed', body: 'On Monday' };
+  const pushesBefore = await Push.countDocuments();
+
+  const answers = await Promise.all([staff.post('/news', post), staff.post('/news', post)]);
+  await staff.post('/news', { ...post, body: 'On Tuesday' }).expect(409);
+
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 201]);
+  expect((await titlesFor(staff)).filter((title) => title === post.title)).toHaveLength(1);
+  expect(await Push.countDocuments()).toBe(pushesBefore + 1);
 });
 
 test('network news needs the flag', async () => {

@@ -14,6 +14,8 @@ export const NewsItem = z.object({
 export type NewsItem = z.infer<typeof NewsItem>;
 
 export const NewsPost = z.object({
+  /** Made by the sender, so that a retry cannot post or notify twice. */
+  id: Id.optional(),
   title: text('Title', 1, 120),
   body: text('Text', 1, 10_000),
   imageUrl: MediaUrl.nullish(),

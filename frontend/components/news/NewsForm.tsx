@@ -1,7 +1,8 @@
 import { NewsPost } from '@gym/domain/contracts/news';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import Globe from 'lucide-react-native/icons/globe';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { MediaField } from '@/components/media/MediaField';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +23,7 @@ import { goBack } from '@/utils/navigation';
 export function NewsForm(): ReactNode {
   const { canPostNetworkNews } = useUser();
   const post = usePostNews();
+  const [id] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(NewsPost),
     defaultValues: { title: '', body: '', imageUrl: null, network: false },
@@ -31,7 +33,7 @@ export function NewsForm(): ReactNode {
   const upload = useUpload('newsImage', (url) => setValue('imageUrl', url, { shouldDirty: true }));
   const allowLeaving = useDiscardQuestion(form.formState.isDirty);
   const { submit, busy, problem } = useSubmit(form, async (item) => {
-    await post.mutateAsync(item);
+    await post.mutateAsync({ ...item, id });
     toast({ message: 'News posted' });
     allowLeaving();
     goBack('/staff');
