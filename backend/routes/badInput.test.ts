@@ -32,7 +32,9 @@ function spoilersFor({ endpoint }: Route, valid: Call) {
   const inFields = (['query', 'body'] as const).flatMap((part) => {
     const contract = endpoint[part];
     if (!contract) return [];
-    return placesIn(contract, valid[part]).flatMap(({ path, values }) => {
+    // A body can be any JSON as a whole, but a query is always a set of fields.
+    const places = placesIn(contract, valid[part]).slice(part === 'query' ? 1 : 0);
+    return places.flatMap(({ path, values }) => {
       const passes = (value) =>
         contract.safeParse(withValue(valid[part] ?? {}, path, value)).success;
       const refused = values.filter((value) => !passes(value));
