@@ -42,7 +42,7 @@ async function setUp(): Promise<Library | undefined> {
   return library;
 }
 
-let asked = false;
+let question: Promise<{ granted: boolean }> | undefined;
 let loading: Promise<Library | undefined> | undefined;
 const load = (): Promise<Library | undefined> => (loading ??= setUp());
 
@@ -69,9 +69,8 @@ export const notifications = {
     if (!library) return false;
     // Not `status`: from Android 13 it says "denied" before the member has been asked.
     const { granted, canAskAgain } = await library.getPermissionsAsync();
-    if (granted || !canAskAgain || asked) return granted;
-    asked = true;
-    return (await library.requestPermissionsAsync()).granted;
+    if (granted || !canAskAgain) return granted;
+    return (await (question ??= library.requestPermissionsAsync())).granted;
   },
 
   show: (notice: Notice): Promise<void> =>

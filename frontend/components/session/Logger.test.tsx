@@ -17,7 +17,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -130,7 +130,7 @@ test('a rest ends with haptics in the open app, and leaves its notification alon
 });
 
 test('with notifications refused, the rest still runs', async () => {
-  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   await resume();
   await press('Log set 1');
   expect(screen.getByRole('timer')).toHaveTextContent(/1:30/);
