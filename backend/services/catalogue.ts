@@ -13,15 +13,23 @@ interface Known {
   read: number;
 }
 
+export interface Published {
+  /** In no particular order. It is the same array until a program changes. */
+  programs: readonly Resource[];
+  /** The same array until more than a follower count changes, so its counts may be old. */
+  edition: readonly Resource[];
+}
+
 const known = new Map<string, Known>();
 let readsBegun = 0;
-let published: readonly Resource[] | undefined;
+let published: Published | undefined;
 
 /** Nearly every change is a follow, which needs no new sort. After any other, the list is made anew. */
-function publishedAfter(before?: Resource, after?: Resource): typeof published {
+function publishedAfter(before?: Resource, after?: Resource): Published | undefined {
   if (!published || !before || !after) return undefined;
   const onlyFollowers = isDeepStrictEqual({ ...before, followerCount: after.followerCount }, after);
-  return onlyFollowers ? withRecount(published, before, after) : undefined;
+  if (!onlyFollowers) return undefined;
+  return { ...published, programs: withRecount(published.programs, before, after) };
 }
 
 function keep(id: string, row: ProgramRow | null | undefined, read: number): void {
@@ -52,11 +60,14 @@ export async function watchCatalogue(): Promise<void> {
   await refreshCatalogue();
 }
 
-/** In no particular order. It is the same array until a program changes. */
-export function publishedPrograms(): readonly Resource[] {
-  return (published ??= [...known.values()].flatMap(({ program }) =>
-    program?.published ? [program] : [],
-  ));
+export function publishedCatalogue(): Published {
+  if (!published) {
+    const programs = [...known.values()].flatMap(({ program }) =>
+      program?.published ? [program] : [],
+    );
+    published = { programs, edition: programs };
+  }
+  return published;
 }
 
 /** Published or not: the caller decides who may see it. */

@@ -8,7 +8,7 @@ import { remember } from '@gym/domain/rules/remember';
 import { LRUCache } from 'lru-cache';
 import { slicePage } from '../models/resources';
 import { PreparedJson, prepareJson } from '../utils/preparedJson';
-import { publishedPrograms } from './catalogue';
+import { type Published, publishedCatalogue } from './catalogue';
 
 const KEPT_PAGES_BYTES = 32 * 1024 * 1024;
 
@@ -36,7 +36,7 @@ const pagesOf = remember(
 );
 
 export function programPage(query: ProgramQuery): ProgramPage {
-  return pagesOf(publishedPrograms()).memo(JSON.stringify(query), { context: query });
+  return pagesOf(publishedCatalogue().programs).memo(JSON.stringify(query), { context: query });
 }
 
 function toSummary(program: Program): ProgramSummary {
@@ -44,28 +44,30 @@ function toSummary(program: Program): ProgramSummary {
   return summary;
 }
 
-const digestOf = (text: string): string => createHash('sha1').update(text).digest('base64url');
+/** In a fixed order, so that every process gives one catalogue the same version. */
+const listed = (programs: Programs): Programs => inOrder(programs, 'recommended');
 
 /** Leaves out followers, or one member's follow would send every phone the whole catalogue again. */
-const fingerprintOf = remember((program: Program) =>
-  digestOf(JSON.stringify({ ...toSummary(program), followerCount: undefined })),
+const versionOf = remember((edition: Programs) => {
+  const content = listed(edition).map((program) => ({ ...toSummary(program), followerCount: 0 }));
+  return createHash('sha1').update(JSON.stringify(content)).digest('base64url');
+});
+
+const countsOf = remember(({ programs, edition }: Published) =>
+  prepareJson<Catalogue>({
+    version: versionOf(edition),
+    followerCounts: listed(programs).map(({ followerCount }) => followerCount),
+  }),
 );
 
-const editionOf = remember((programs: Programs) => {
-  // In a fixed order, so that every process gives one catalogue the same version.
-  const listed = inOrder(programs, 'recommended');
-  const version = digestOf(listed.map(fingerprintOf).join());
-  const followerCounts = listed.map(({ followerCount }) => followerCount);
-  return { listed, version, counts: prepareJson<Catalogue>({ version, followerCounts }) };
-});
-
-const wholeOf = remember((programs: Programs) => {
-  const { listed, version } = editionOf(programs);
-  return prepareJson<Catalogue>({ version, programs: listed.map(toSummary) });
-});
+const wholeOf = remember(({ programs, edition }: Published) =>
+  prepareJson<Catalogue>({
+    version: versionOf(edition),
+    programs: listed(programs).map(toSummary),
+  }),
+);
 
 export function catalogueSince(knownVersion?: string): PreparedJson<Catalogue> {
-  const programs = publishedPrograms();
-  const { version, counts } = editionOf(programs);
-  return version === knownVersion ? counts : wholeOf(programs);
+  const catalogue = publishedCatalogue();
+  return versionOf(catalogue.edition) === knownVersion ? countsOf(catalogue) : wholeOf(catalogue);
 }
