@@ -1,7 +1,7 @@
 import type { BookingGroup, classApi } from '@gym/domain/contracts/classes';
 import type { QueryFilter } from 'mongoose';
 import type { ClubHandler } from '../middleware/handler';
-import { Booking, type BookingRow } from '../models/Booking';
+import { Booking, type BookingRow, runningBetween } from '../models/Booking';
 import { findPage } from '../models/resources';
 import { book, cancelBooking } from '../services/bookings';
 import { bookingView, bookingViews } from '../services/classViews';
@@ -9,7 +9,7 @@ import { bookingView, bookingViews } from '../services/classViews';
 type Api = typeof classApi;
 
 const groupsAt = (now: Date): Record<BookingGroup, QueryFilter<BookingRow>> => ({
-  upcoming: { status: 'booked', endAt: { $gt: now } },
+  upcoming: { status: 'booked', ...runningBetween(now) },
   past: { status: { $ne: 'cancelled' }, endAt: { $lte: now } },
   cancelled: { status: 'cancelled' },
 });

@@ -1,4 +1,9 @@
-import { BookingStatus, type Booking as Shown } from '@gym/domain/contracts/classes';
+import {
+  BookingStatus,
+  MAX_CLASS_MINUTES,
+  type Booking as Shown,
+} from '@gym/domain/contracts/classes';
+import type { QueryFilter } from 'mongoose';
 import { defineModel, required, type Row } from './defineModel';
 
 export interface BookingRow extends Row, Pick<Shown, 'classId' | 'userId' | 'status'> {
@@ -26,3 +31,9 @@ export const Booking = defineModel<BookingRow>(
     ],
   ],
 );
+
+/** The bookings still running after `from`, and begun before `until`. It reads no older history. */
+export function runningBetween(from: Date, until?: Date): QueryFilter<BookingRow> {
+  const earliestStart = new Date(from.getTime() - MAX_CLASS_MINUTES * 60_000);
+  return { startAt: { $gt: earliestStart, ...(until && { $lt: until }) }, endAt: { $gt: from } };
+}

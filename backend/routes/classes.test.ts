@@ -53,6 +53,12 @@ test('an overlap is refused by name, and classes that touch are not', async () =
   await book(member, await addClass(staff, { startAt: tomorrow(-1) })).expect(201);
 });
 
+test('the longest class still overlaps one that starts in its last minutes', async () => {
+  const { staff, member } = await aClub();
+  await book(member, await addClass(staff, { durationMin: 600 })).expect(201);
+  await book(member, await addClass(staff, { startAt: tomorrow(9.9) })).expect(409);
+});
+
 test("cancelling frees the place, and an old booking's cancel leaves a new one alone", async () => {
   const { staff, member, join } = await aClub();
   const spin = await addClass(staff);

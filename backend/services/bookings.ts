@@ -7,7 +7,7 @@ import {
   hasStarted,
 } from '@gym/domain/rules/bookings';
 import type { ClientSession, QueryFilter } from 'mongoose';
-import { Booking, type BookingRow } from '../models/Booking';
+import { Booking, type BookingRow, runningBetween } from '../models/Booking';
 import { GroupClass, type GroupClassRow } from '../models/GroupClass';
 import { type ApiError, conflict, found } from '../utils/apiError';
 import { clubClass, inClassQueue } from './classes';
@@ -27,7 +27,7 @@ async function refuseOverlap(
   wanted: GroupClassRow,
   session: ClientSession,
 ): Promise<void> {
-  const overlapping = { startAt: { $lt: endOf(wanted) }, endAt: { $gt: wanted.startAt } };
+  const overlapping = runningBetween(wanted.startAt, endOf(wanted));
   const clash = await Booking.findOne({ userId, status: 'booked', ...overlapping })
     .session(session)
     .lean();

@@ -3,6 +3,7 @@ import { Id, Instant, oneOf, pageOf, Paging, text, wholeNumber } from './common'
 import type { Api } from './endpoint';
 
 export const TIMETABLE_DAYS = 14;
+export const MAX_CLASS_MINUTES = 600;
 
 export const GroupClass = z.object({
   id: Id,
@@ -27,7 +28,7 @@ export const NewClass = z.object({
   coachName: text('Coach', 1, 60),
   room: text('Room', 1, 60),
   startAt: Instant,
-  durationMin: wholeNumber('Minutes', 1, 600),
+  durationMin: wholeNumber('Minutes', 1, MAX_CLASS_MINUTES),
   capacity: wholeNumber('Places', 1, 1000),
 });
 export type NewClass = z.infer<typeof NewClass>;
