@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect, createServer, type Socket } from 'node:net';
 import { eventually } from './testing/eventually';
+import { addProgram } from './testing/programs';
 import { testApi } from './testing/testApi';
 
 jest.setTimeout(90_000);
@@ -12,12 +13,12 @@ const api = testApi();
 async function wireToDatabase() {
   const uri = new URL(api.mongoUri);
   const databasePort = Number(uri.port);
-  const sockets: Socket[] = [];
+  const pairs: [near: Socket, far: Socket][] = [];
   let cut = false;
   const relay = createServer((near) => {
     const far = connect(databasePort, '127.0.0.1');
     for (const socket of [near, far]) socket.unref().on('error', () => socket.destroy());
-    sockets.push(near, far);
+    pairs.push([near, far]);
     if (!cut) near.pipe(far).pipe(near);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
@@ -28,11 +29,16 @@ async function wireToDatabase() {
     /** Nothing is refused and nothing answers, as when the network fails. */
     cut() {
       cut = true;
-      for (const socket of sockets) socket.unpipe();
+      for (const socket of pairs.flat()) socket.unpipe();
+    },
+    /** What was sent meanwhile arrives late. */
+    resume() {
+      cut = false;
+      for (const [near, far] of pairs) near.pipe(far).pipe(near);
     },
     mend() {
       cut = false;
-      for (const socket of sockets.splice(0)) socket.destroy();
+      for (const socket of pairs.splice(0).flat()) socket.destroy();
     },
   };
 }
@@ -55,6 +61,23 @@ test('while the database is away the API answers 503, never 401, and then recove
   await eventually(() => unseen.at(server).get('/me').expect(200), 60_000);
   await eventually(() => leaver.at(server).get('/me').expect(401), 60_000);
 });
+
+test('a leave that was answered 503 does not run once the database is back', async () => {
+  const wire = await wireToDatabase();
+  const server = await api.anotherProcess({ MONGO_URI: wire.uri });
+  const member = await api.account();
+  const { id: programId } = await addProgram();
+  const { body: enrolment } = await member.post('/enrolments', { programId });
+  await member.at(server).get('/me').expect(200);
+
+  wire.cut();
+  await member.at(server).post(`/enrolments/${enrolment.id}/leave`).expect(503);
+  wire.resume();
+  // One member's writes take turns, so this one ends after the leave.
+  await eventually(() => member.at(server).post('/enrolments/none/leave').expect(404), 60_000);
+
+  expect((await member.get('/enrolments')).body.items).toMatchObject([{ status: 'active' }]);
+}, 90_000);
 
 test('local mode prints the code, and a stop lets the request under way finish', async () => {
   const server = await api.anotherProcess({ MODE: 'local' });

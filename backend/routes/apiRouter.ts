@@ -6,6 +6,7 @@ import { sendJson } from '../middleware/sendJson';
 import { unavailable } from '../utils/apiError';
 import { now } from '../utils/clock';
 import { parseInput } from '../utils/parseInput';
+import { onBehalfOf } from '../utils/waitingCaller';
 import type { Route } from './routeTable';
 
 /** With the ping's own two seconds, a lost database is reported in under five. */
@@ -58,7 +59,7 @@ export function apiRouter(routes: Route[]): Router {
     router[verb](route.path, (req, res, next) => {
       const fail = (error: unknown): unknown => errorExit(error, req, res, next);
       const check = failIfDatabaseIsAway(fail);
-      answer(route, req, res)
+      onBehalfOf(res, () => answer(route, req, res))
         .catch(fail)
         .finally(() => clearInterval(check));
     });

@@ -4,6 +4,7 @@ import { toAccount, User, type UserRow } from '../models/User';
 import { now } from '../utils/clock';
 import { isDuplicateKey } from '../utils/databaseErrors';
 import { rereadAccount } from './signIns';
+import { inMemberTransaction } from './transactions';
 
 /** No 0/O, 1/I/L, 2/Z, 5/S, 8/B or U/V: the code is read aloud and typed by hand. */
 const REFERRAL_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
@@ -42,7 +43,9 @@ export async function findOrCreateAccount(
 }
 
 export async function updateAccount(userId: string, changes: Partial<UserRow>): Promise<Account> {
-  await User.updateOne({ _id: userId }, { $set: changes });
+  await inMemberTransaction(userId, (session) =>
+    User.updateOne({ _id: userId }, { $set: changes }, { session }),
+  );
   return rereadAccount(userId);
 }
 

@@ -2,6 +2,7 @@ import mongoose, { type ClientSession } from 'mongoose';
 import { User, type UserRow } from '../models/User';
 import { notSignedIn, unavailable } from '../utils/apiError';
 import { Queues } from '../utils/Queues';
+import { callerHasMovedOn } from '../utils/waitingCaller';
 
 /** The driver would retry for two minutes; the app gives up after 15 seconds. */
 const RETRY_FOR_MS = 10_000;
@@ -11,14 +12,19 @@ export function inTransaction<Result>(
   work: (session: ClientSession) => Promise<Result>,
 ): Promise<Result> {
   const deadline = Date.now() + RETRY_FOR_MS;
-  return mongoose.connection
-    .getClient()
-    .withSession((session) =>
-      session.withTransaction(
-        () => (Date.now() > deadline ? Promise.reject(unavailable()) : work(session)),
-        { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority' } },
-      ),
-    );
+  async function attempt(session: ClientSession): Promise<Result> {
+    if (Date.now() > deadline) throw unavailable();
+    const result = await work(session);
+    // The caller may have made later changes through another process, which this would undo.
+    if (callerHasMovedOn()) throw unavailable();
+    return result;
+  }
+  return mongoose.connection.getClient().withSession((session) =>
+    session.withTransaction(attempt, {
+      readConcern: { level: 'snapshot' },
+      writeConcern: { w: 'majority' },
+    }),
+  );
 }
 
 /**
