@@ -1,8 +1,10 @@
 import { config as loadDotEnv } from 'dotenv';
 import { readSettings } from './config/settings';
 import { startServer } from './server';
+import { limitHeapGrowth } from './utils/heapGrowth';
 
 async function main(): Promise<void> {
+  limitHeapGrowth();
   loadDotEnv({ quiet: true });
   const { url, stop } = await startServer(readSettings(process.env));
   for (const signal of ['SIGINT', 'SIGTERM']) {
