@@ -47,27 +47,31 @@ function toSummary(program: Program): ProgramSummary {
 /** In a fixed order, so that every process gives one catalogue the same version. */
 const listed = (programs: Programs): Programs => inOrder(programs, 'recommended');
 
+const digestOf = (value: unknown): string =>
+  createHash('sha1').update(JSON.stringify(value)).digest('base64url');
+
 /** Leaves out followers, or one member's follow would send every phone the whole catalogue again. */
-const versionOf = remember((edition: Programs) => {
-  const content = listed(edition).map((program) => ({ ...toSummary(program), followerCount: 0 }));
-  return createHash('sha1').update(JSON.stringify(content)).digest('base64url');
+const contentDigestOf = remember((edition: Programs) =>
+  digestOf(listed(edition).map((program) => ({ ...toSummary(program), followerCount: 0 }))),
+);
+
+const countsOf = remember(({ programs, edition }: Published) => {
+  const followerCounts = listed(programs).map(({ followerCount }) => followerCount);
+  return { version: `${contentDigestOf(edition)}.${digestOf(followerCounts)}`, followerCounts };
 });
 
-const countsOf = remember(({ programs, edition }: Published) =>
+const wholeOf = remember((catalogue: Published) =>
   prepareJson<Catalogue>({
-    version: versionOf(edition),
-    followerCounts: listed(programs).map(({ followerCount }) => followerCount),
+    version: countsOf(catalogue).version,
+    programs: listed(catalogue.programs).map(toSummary),
   }),
 );
 
-const wholeOf = remember(({ programs, edition }: Published) =>
-  prepareJson<Catalogue>({
-    version: versionOf(edition),
-    programs: listed(programs).map(toSummary),
-  }),
-);
-
-export function catalogueSince(knownVersion?: string): PreparedJson<Catalogue> {
+/** Only what the caller lacks: nothing, the follower counts, or everything. */
+export function catalogueSince(knownVersion = ''): Catalogue | PreparedJson<Catalogue> {
   const catalogue = publishedCatalogue();
-  return versionOf(catalogue.edition) === knownVersion ? countsOf(catalogue) : wholeOf(catalogue);
+  const counts = countsOf(catalogue);
+  if (knownVersion === counts.version) return { version: knownVersion };
+  const hasContent = knownVersion.startsWith(contentDigestOf(catalogue.edition));
+  return hasContent ? prepareJson(counts) : wholeOf(catalogue);
 }

@@ -53,9 +53,9 @@ export type ProgramQuery = z.infer<typeof ProgramQuery>;
 
 export const Catalogue = z.object({
   version: z.string(),
-  /** Left out when the caller has this version already. */
+  /** Left out when the caller's version has the same programs. */
   programs: z.array(ProgramSummary).optional(),
-  /** Sent in their place: a version's programs keep their order, and only these counts move. */
+  /** Sent in their place when only these have moved, in the order of the caller's programs. */
   followerCounts: z.array(z.int()).optional(),
 });
 export type Catalogue = z.infer<typeof Catalogue>;
