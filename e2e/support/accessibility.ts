@@ -4,7 +4,9 @@ import { expect, type Page } from '@playwright/test';
 /** Fails on any serious or critical fault that axe finds on the page as it is now. */
 export async function expectAccessible(page: Page): Promise<void> {
   const faults = async (): Promise<string[]> => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    // Describing the elements that pass would take much of axe's time.
+    const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+    const { violations } = await axe.setLegacyMode().analyze();
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
