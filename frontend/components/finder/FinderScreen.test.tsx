@@ -1,5 +1,6 @@
 import { aProgram } from '@gym/domain/testing/programs';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { CATALOGUE_KEY } from '@/queries/programs';
 import { renderSignedIn } from '@/testing/renderSignedIn';
 import { FinderScreen } from './FinderScreen';
@@ -37,3 +38,18 @@ test('a member can go back a question, and tick several pieces of equipment', ()
   expect(screen.getByText('3 days a week, within your 4')).toBeOnTheScreen();
   expect(screen.getByText('Best fit')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button goes back a question, and leaves only from the first', () => {
+    const leave = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    answer('Stay fit');
+
+    pressBack();
+    expect(screen.getByRole('button', { name: /Gain muscle/ })).toBeOnTheScreen();
+    expect(leave).not.toHaveBeenCalled();
+
+    pressBack();
+    expect(leave).toHaveBeenCalledTimes(1);
+  });
+}

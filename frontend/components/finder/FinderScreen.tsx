@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCatalogue } from '@/queries/programs';
 import { BestFits } from './BestFits';
 import { QuestionStep } from './QuestionStep';
@@ -15,6 +16,8 @@ export function FinderScreen(): ReactNode {
   const answer = (change: Partial<Wishes>): void => setAnswers({ ...answers, ...change });
   const asking = WISHES.find((wish) => answers[wish] === undefined);
   const previous = asking && WISHES[WISHES.indexOf(asking) - 1];
+  const askPrevious = previous && ((): void => answer({ [previous]: undefined }));
+  useAndroidBack(askPrevious);
 
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {
@@ -28,13 +31,7 @@ export function FinderScreen(): ReactNode {
       ) : (
         <BestFits wishes={answers as Wishes} onChange={(wish) => answer({ [wish]: undefined })} />
       )}
-      {previous && (
-        <Button
-          kind="link"
-          label="Previous question"
-          onPress={() => answer({ [previous]: undefined })}
-        />
-      )}
+      {askPrevious && <Button kind="link" label="Previous question" onPress={askPrevious} />}
     </Screen>
   );
 }
