@@ -4,6 +4,8 @@ const nodeProject = (name, extra) => ({
   testMatch: ['**/*.test.ts'],
   transform: { '\\.ts$': '@swc/jest' },
   setupFiles: [require.resolve('./domain/testing/seed.js')],
+  // Jest's sandbox makes each look-up of a global slow, and these are the busiest.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String', 'Symbol'],
   ...extra,
 });
 

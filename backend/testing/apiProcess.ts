@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { ROOT } from '../../scripts/support/paths';
 import { startServerProcess } from '../../scripts/support/serverProcess';
 
 /** Shared by every server in the tests, so a token from one process works on the others. */
@@ -10,6 +11,8 @@ export const TEST_ENV = {
   SMTP_URL: '',
 };
 
+export const API_BUNDLE = join(ROOT, '.cache/tests');
+
 export function startApiProcess(env: Record<string, string>) {
-  return startServerProcess(['--import', 'tsx', 'backend/main.ts'], { ...TEST_ENV, ...env });
+  return startServerProcess([join(API_BUNDLE, 'main.js')], { ...TEST_ENV, ...env });
 }

@@ -1,8 +1,10 @@
 import { startThrowAwayDatabase } from '../scripts/throwAwayDatabase';
 import { startApiProcess } from './apiProcess';
+import { bundleApi } from './bundleApi';
 
 /** One MongoDB for the run. A server fills a first database, which each test file then copies. */
 export default async function globalSetup() {
+  await bundleApi();
   const database = await startThrowAwayDatabase();
   try {
     const server = await startApiProcess({ MONGO_URI: database.uri });

@@ -7,6 +7,7 @@ import { withCleanUp } from '../../../scripts/support/lifetime';
 import { connectDatabase, database, disconnectDatabase } from '../../config/database';
 import { startThrowAwayDatabase } from '../../scripts/throwAwayDatabase';
 import { startApiProcess } from '../apiProcess';
+import { bundleApi } from '../bundleApi';
 import { useEverything } from './useEverything';
 
 /** A server answers with its own time here. */
@@ -23,6 +24,7 @@ async function dump() {
 }
 
 void withCleanUp(async (stopLater) => {
+  await bundleApi();
   const { uri, stop } = await startThrowAwayDatabase();
   stopLater(stop);
   const server = await startApiProcess({ MONGO_URI: uri });
