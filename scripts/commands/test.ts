@@ -17,12 +17,15 @@ const suite = (name: string, tool: Tool, ...args: string[]): Step => ({
   run: () => runTool(tool, args, { env: { NODE_ENV: 'test' } }),
 });
 
+// Nothing waits for these, so they are built in the time that the other steps leave idle.
+const PHONE_BUNDLES: Step = {
+  name: 'iOS and Android bundles',
+  run: () =>
+    exportApp(['ios', 'android'], join(FRONTEND, '.expo/phone-bundles'), { background: true }),
+};
+
 // Longest first, so that the short ones fill the gaps.
 const CHECKS: Step[] = [
-  {
-    name: 'iOS and Android bundles',
-    run: () => exportApp(['ios', 'android'], join(FRONTEND, '.expo/phone-bundles')),
-  },
   { name: 'Web build', run: buildWeb },
   check('ESLint', 'eslint', '.', '--max-warnings=0', '--ignore-pattern=e2e/scratch'),
   check('Types of the app', 'tsc', '-p', 'frontend'),
@@ -30,7 +33,7 @@ const CHECKS: Step[] = [
   check('Prettier', 'prettier', '--check', '.'),
 ];
 
-// These wait on real servers, so each has the cores to itself.
+// These wait on real servers, so they run one after the other.
 const SUITES: Step[] = [
   suite('Jest', 'jest', `--maxWorkers=${CORES}`),
   suite('Browser tests', 'playwright', 'test', '--forbid-only'),
@@ -45,7 +48,12 @@ export default async function test(args: string[]): Promise<void> {
   await provideMongod();
   await provideChromium();
 
-  const outcomes = [...(await runSteps(CHECKS, CORES)), ...(await runSteps(SUITES))];
+  const phoneBundles = runSteps([PHONE_BUNDLES]);
+  const outcomes = [
+    ...(await runSteps(CHECKS, CORES)),
+    ...(await runSteps(SUITES)),
+    ...(await phoneBundles),
+  ];
   console.log(`\n${outcomes.map(describeOutcome).join('\n')}`);
   console.log(`${process.uptime().toFixed(0).padStart(12)} s  in all`);
 

@@ -1,5 +1,5 @@
 import { FRONTEND } from './paths';
-import { CORES, runTool } from './tools';
+import { CORES, runTool, type ToolOptions } from './tools';
 
 /** Expo's tools ask Expo's servers for nothing. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -16,12 +16,16 @@ const EXPORT_ENV = {
 // Hermes ships no compiler for Linux on Arm.
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch.startsWith('arm'));
 
-export function exportApp(platforms: ('web' | 'ios' | 'android')[], folder: string): Promise<void> {
+export function exportApp(
+  platforms: ('web' | 'ios' | 'android')[],
+  folder: string,
+  { background }: Pick<ToolOptions, 'background'> = {},
+): Promise<void> {
   const args = [
     'export',
     ...platforms.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', folder, '--max-workers', String(CORES)],
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ];
-  return runTool('expo', args, { cwd: FRONTEND, env: EXPORT_ENV, quiet: true });
+  return runTool('expo', args, { cwd: FRONTEND, env: EXPORT_ENV, quiet: true, background });
 }

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, constants, setPriority } from 'node:os';
 import { dirname, join } from 'node:path';
 import { ROOT } from './paths';
 
@@ -16,6 +16,9 @@ const ENTRIES = {
 /** How many processes a tool may keep busy. */
 export const CORES = Math.min(availableParallelism(), 4);
 
+// Compilers and linters make much short-lived garbage, which a larger nursery collects less often.
+const NODE_FLAGS = ['--max-semi-space-size=64'];
+
 export type Tool = keyof typeof ENTRIES;
 
 export interface ToolOptions {
@@ -24,17 +27,21 @@ export interface ToolOptions {
   env?: Record<string, string | undefined>;
   /** Keeps the output back, to be shown only if the tool fails. */
   quiet?: boolean;
+  /** Takes only the processor time that other work leaves. */
+  background?: boolean;
 }
 
 /** Starts a package's command with this Node and no shell, the same on every system. */
 function startTool(tool: Tool, args: string[], options: ToolOptions = {}): ChildProcess {
   const [name, entry] = ENTRIES[tool];
   const script = join(dirname(require.resolve(`${name}/package.json`)), entry);
-  return spawn(process.execPath, [script, ...args], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, script, ...args], {
     cwd: options.cwd ?? ROOT,
     env: { ...process.env, ...options.env },
     stdio: options.quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
+  if (options.background && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  return child;
 }
 
 export async function runTool(tool: Tool, args: string[], options?: ToolOptions): Promise<void> {
