@@ -1,18 +1,16 @@
-import { join } from 'node:path';
-import { ROOT } from '../../scripts/support/paths';
+import { API_BUNDLE, MEDIA } from '../../scripts/support/paths';
 import { startServerProcess } from '../../scripts/support/serverProcess';
 
 /** Shared by every server in the tests, so a token from one process works on the others. */
 export const TEST_ENV = {
   MODE: 'stand-in',
   TOKEN_SECRET: 'a secret that only the tests ever use',
-  MEDIA_DIR: join(__dirname, '../../content/media'),
+  MEDIA_DIR: MEDIA,
   LOG_LEVEL: 'error',
   SMTP_URL: '',
 };
 
-export const API_BUNDLE = join(ROOT, '.cache/tests');
-
+/** Needs `bundleApi` to have run, as it has under Jest. */
 export function startApiProcess(env: Record<string, string>) {
-  return startServerProcess([join(API_BUNDLE, 'main.js')], { ...TEST_ENV, ...env });
+  return startServerProcess([API_BUNDLE], { ...TEST_ENV, ...env });
 }

@@ -1,6 +1,6 @@
+import { bundleApi } from '../../scripts/support/bundle';
 import { startThrowAwayDatabase } from '../scripts/throwAwayDatabase';
 import { startApiProcess } from './apiProcess';
-import { bundleApi } from './bundleApi';
 
 /** One MongoDB for the run. A server fills a first database, which each test file then copies. */
 export default async function globalSetup() {

@@ -17,7 +17,7 @@ const suite = (name: string, tool: Tool, ...args: string[]): Step => ({
   run: () => runTool(tool, args, { env: { NODE_ENV: 'test' } }),
 });
 
-// Nothing waits for these, so they are built in the time that the other steps leave idle.
+// No other step needs these, so they are built in the time that the others leave idle.
 const PHONE_BUNDLES: Step = {
   name: 'iOS and Android bundles',
   run: () =>

@@ -1,5 +1,6 @@
+import { dirname } from 'node:path';
 import { build } from 'esbuild';
-import { ROOT } from './paths';
+import { API_BUNDLE, ROOT } from './paths';
 
 /** Makes each entry one `<name>.js` in `folder`, with every library inside it. */
 export async function bundleForNode(
@@ -17,4 +18,9 @@ export async function bundleForNode(
     keepNames: true,
     logLevel: 'warning',
   });
+}
+
+/** Writes `API_BUNDLE`, for runs that start the API often: it starts sooner than the sources do. */
+export function bundleApi(): Promise<void> {
+  return bundleForNode({ main: 'backend/main.ts' }, dirname(API_BUNDLE));
 }

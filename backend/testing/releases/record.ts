@@ -3,11 +3,11 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { mongo } from 'mongoose';
 import { version } from '../../../package.json';
+import { bundleApi } from '../../../scripts/support/bundle';
 import { withCleanUp } from '../../../scripts/support/lifetime';
 import { connectDatabase, database, disconnectDatabase } from '../../config/database';
 import { startThrowAwayDatabase } from '../../scripts/throwAwayDatabase';
 import { startApiProcess } from '../apiProcess';
-import { bundleApi } from '../bundleApi';
 import { useEverything } from './useEverything';
 
 /** A server answers with its own time here. */
